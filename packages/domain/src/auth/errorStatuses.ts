@@ -1,0 +1,1 @@
+export const authErrorStatuses = {invalid_code: 401} as const;
