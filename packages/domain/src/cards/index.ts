@@ -1,1 +1,3 @@
-export {};
+export * from './links';
+export * from './schemas';
+export * from './sheets';

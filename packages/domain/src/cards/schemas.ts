@@ -1,0 +1,80 @@
+import * as z from 'zod';
+import {
+  codeSchema,
+  createTextSchema,
+  idSchema,
+  localeSchema,
+} from '../common/fieldSchemas';
+import {DEFAULT_LOCALE} from '../common/locales';
+import {
+  countCells,
+  LABEL_STOCKS,
+  MAX_CARDS_PER_DOCUMENT,
+  MAX_LABEL_COPIES,
+  MAX_LABELS_PER_DOCUMENT,
+  PAPER_SIZES,
+} from './sheets';
+
+export const cardLabelSchema = createTextSchema(1, 80);
+
+export const cardInputSchema = z.object({cardLabel: cardLabelSchema});
+export type CardInput = z.output<typeof cardInputSchema>;
+
+export const cardSchema = z.object({
+  /** The membership id. */
+  id: idSchema,
+  cardLabel: z.string(),
+  /** The printed code. */
+  cardToken: z.string(),
+  /** The link in the card's QR code. */
+  url: z.string(),
+});
+export type Card = z.output<typeof cardSchema>;
+
+export const cardSignInSchema = z.object({cardToken: codeSchema});
+
+const sheetOptionsSchema = z.object({
+  paperSize: z.enum(PAPER_SIZES).default('a4'),
+  locale: localeSchema.default(DEFAULT_LOCALE),
+});
+
+/** With neither itemIds nor folderId, every item of the group is printed. */
+export const labelSheetRequestSchema = sheetOptionsSchema
+  .extend({
+    itemIds: z.array(idSchema).min(1).max(MAX_LABELS_PER_DOCUMENT).optional(),
+    folderId: idSchema.optional(),
+    /** Labels per item. */
+    copyCount: z.int().min(1).max(MAX_LABEL_COPIES).default(1),
+    /** The first unused label of the first sheet, counted in row-major order from 1. */
+    startPosition: z.int().min(1).default(1),
+  })
+  .superRefine((request, context) => {
+    const maximum = countCells(LABEL_STOCKS[request.paperSize]);
+    if (request.startPosition > maximum) {
+      context.addIssue({
+        code: 'too_big',
+        origin: 'number',
+        maximum,
+        path: ['startPosition'],
+        message: `startPosition ${request.startPosition} exceeds ${maximum} for paperSize ${request.paperSize}`,
+      });
+    }
+    if (request.itemIds && request.folderId) {
+      context.addIssue({
+        code: 'custom',
+        path: ['folderId'],
+        message: 'itemIds and folderId are mutually exclusive',
+      });
+    }
+  });
+export type LabelSheetRequest = z.output<typeof labelSheetRequestSchema>;
+
+/** Without membershipIds, every active card of the group is printed. */
+export const cardSheetRequestSchema = sheetOptionsSchema.extend({
+  membershipIds: z
+    .array(idSchema)
+    .min(1)
+    .max(MAX_CARDS_PER_DOCUMENT)
+    .optional(),
+});
+export type CardSheetRequest = z.output<typeof cardSheetRequestSchema>;
