@@ -1,1 +1,2 @@
-export {};
+export * from './isbn';
+export * from './schemas';

@@ -1,1 +1,8 @@
-export {};
+export * from './feedbackSchemas';
+export * from './messageSchemas';
+export * from './noticeSchemas';
+export * from './postSchemas';
+export * from './ratings';
+export * from './supportSchemas';
+export * from './uploads';
+export * from './uploadSchemas';

@@ -1,0 +1,9 @@
+export interface MessageEvents {
+  /** The author is context.actorId. */
+  messagePosted: {
+    messageId: string;
+    reservationId: string;
+    text: string;
+    imageCount: number;
+  };
+}
