@@ -38,6 +38,14 @@ CREATE TABLE "books" (
 	"publisher" text
 );
 --> statement-breakpoint
+CREATE TABLE "folders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"parent_id" uuid,
+	"name" text NOT NULL,
+	"normalized_name" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "groups" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -73,6 +81,74 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_card_has_no_user" CHECK ((role = 'card') = (user_id is null))
 );
 --> statement-breakpoint
+CREATE TABLE "blocked_ranges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"item_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocked_ranges_start_before_end" CHECK (start_at < end_at)
+);
+--> statement-breakpoint
+CREATE TABLE "group_hashtags" (
+	"group_id" uuid NOT NULL,
+	"hashtag" text COLLATE "C" NOT NULL,
+	"item_count" integer NOT NULL,
+	CONSTRAINT "group_hashtags_group_id_hashtag_pk" PRIMARY KEY("group_id","hashtag")
+);
+--> statement-breakpoint
+CREATE TABLE "item_groups" (
+	"item_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"folder_id" uuid,
+	"is_archived" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"like_count" integer NOT NULL,
+	"completed_loan_count" integer NOT NULL,
+	"sort_name" text COLLATE "C" NOT NULL,
+	"isbn13" text,
+	"hashtags" text[] NOT NULL,
+	"search_text" text NOT NULL,
+	"search_grams" text COLLATE "C" NOT NULL,
+	CONSTRAINT "item_groups_item_id_group_id_pk" PRIMARY KEY("item_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_group_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	"photo_upload_id" uuid,
+	"hashtags" text[] NOT NULL,
+	"isbn" text,
+	"author" text,
+	"publisher" text,
+	"max_days" integer NOT NULL,
+	"grace_before" integer NOT NULL,
+	"grace_after" integer NOT NULL,
+	"stock" integer NOT NULL,
+	"hourly" boolean NOT NULL,
+	"allow_non_members" boolean NOT NULL,
+	"price" integer,
+	"currency" text,
+	"user_return" boolean,
+	"qr_code" text NOT NULL,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"completed_loan_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "items_qr_code" UNIQUE("qr_code"),
+	CONSTRAINT "items_stock_is_positive" CHECK (stock >= 1),
+	CONSTRAINT "items_price_has_currency" CHECK ((price is null and currency is null) or (price is not null and price > 0 and currency is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "likes" (
+	"user_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "likes_user_id_item_id_pk" PRIMARY KEY("user_id","item_id")
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -103,18 +179,45 @@ CREATE TABLE "uploads" (
 );
 --> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folders" ADD CONSTRAINT "folders_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocked_ranges" ADD CONSTRAINT "blocked_ranges_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_hashtags" ADD CONSTRAINT "group_hashtags_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_groups" ADD CONSTRAINT "item_groups_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_groups" ADD CONSTRAINT "item_groups_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_groups" ADD CONSTRAINT "item_groups_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_owner_group_id_groups_id_fk" FOREIGN KEY ("owner_group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_expiry" ON "session_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_actor" ON "sessions" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "folders_sibling_name" ON "folders" USING btree ("group_id",coalesce(parent_id, group_id),"normalized_name");--> statement-breakpoint
+CREATE INDEX "folders_parent" ON "folders" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "invitations_group" ON "invitations" USING btree ("group_id","expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_group" ON "memberships" USING btree ("user_id","group_id");--> statement-breakpoint
 CREATE INDEX "memberships_active" ON "memberships" USING btree ("group_id","created_at","id") WHERE not revoked;--> statement-breakpoint
+CREATE INDEX "blocked_ranges_item" ON "blocked_ranges" USING btree ("item_id","end_at");--> statement-breakpoint
+CREATE INDEX "group_hashtags_most_used" ON "group_hashtags" USING btree ("group_id",(-item_count),"hashtag");--> statement-breakpoint
+CREATE INDEX "item_groups_newest" ON "item_groups" USING btree ("group_id","created_at","item_id") WHERE not is_archived;--> statement-breakpoint
+CREATE INDEX "item_groups_popular" ON "item_groups" USING btree ("group_id","like_count","completed_loan_count","item_id") WHERE not is_archived;--> statement-breakpoint
+CREATE INDEX "item_groups_name" ON "item_groups" USING btree ("group_id","sort_name","item_id") WHERE not is_archived;--> statement-breakpoint
+CREATE INDEX "item_groups_folder" ON "item_groups" USING btree ("folder_id") WHERE folder_id is not null;--> statement-breakpoint
+CREATE INDEX "item_groups_isbn" ON "item_groups" USING btree ("group_id","isbn13") WHERE isbn13 is not null;--> statement-breakpoint
+CREATE INDEX "item_groups_archived" ON "item_groups" USING btree ("group_id") WHERE is_archived;--> statement-breakpoint
+CREATE INDEX "item_groups_search" ON "item_groups" USING gin ("group_id","hashtags","search_text" gin_trgm_ops,string_to_array(search_grams, ' ')) WITH (gin_pending_list_limit=512) WHERE not is_archived;--> statement-breakpoint
+CREATE INDEX "items_owner" ON "items" USING btree ("owner_group_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "items_archived" ON "items" USING btree ("owner_group_id","archived_at","id") WHERE archived_at is not null;--> statement-breakpoint
+CREATE INDEX "items_priced" ON "items" USING btree ("owner_group_id") WHERE price is not null;--> statement-breakpoint
+CREATE INDEX "items_photo" ON "items" USING btree ("photo_upload_id") WHERE photo_upload_id is not null;--> statement-breakpoint
+CREATE INDEX "likes_newest" ON "likes" USING btree ("user_id","created_at","item_id");--> statement-breakpoint
 CREATE INDEX "notices_group" ON "notices" USING btree ("group_id","pinned","created_at","id");--> statement-breakpoint
 CREATE INDEX "support_tickets_author" ON "support_tickets" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "uploads_unreferenced" ON "uploads" USING btree ("released_at") WHERE reference_count = 0;

@@ -1,1 +1,6 @@
-export {};
+export * from './defaults';
+export * from './folderPaths';
+export * from './folderSchemas';
+export * from './hashtags';
+export * from './limits';
+export * from './schemas';
