@@ -158,6 +158,38 @@ CREATE TABLE "notices" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reservations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"item_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"owner_group_id" uuid NOT NULL,
+	"borrower_id" uuid NOT NULL,
+	"borrower_user_id" uuid,
+	"borrower_membership_id" uuid,
+	"batch_id" uuid,
+	"qty" integer NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"is_hourly" boolean NOT NULL,
+	"time_zone" text NOT NULL,
+	"status" text NOT NULL,
+	"fee" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"payment_id" text,
+	"payment_deadline" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	"pickup_refused_at" timestamp (3) with time zone,
+	"picked_up_at" timestamp (3) with time zone,
+	"returned_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	"condition_note" text,
+	"repair_blocked_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sort_at" timestamp (3) with time zone GENERATED ALWAYS AS (coalesce(closed_at, case when picked_up_at is null then start_at else end_at end)) STORED NOT NULL,
+	CONSTRAINT "reservations_positive_extent" CHECK (qty > 0 and start_at < end_at)
+);
+--> statement-breakpoint
 CREATE TABLE "support_tickets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"author_id" uuid NOT NULL,
@@ -178,6 +210,19 @@ CREATE TABLE "uploads" (
 	CONSTRAINT "uploads_reference_count" CHECK (reference_count >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "waitlist_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"item_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"borrower_id" uuid NOT NULL,
+	"borrower_membership_id" uuid,
+	"qty" integer NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"is_hourly" boolean NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -194,6 +239,11 @@ ALTER TABLE "items" ADD CONSTRAINT "items_created_by_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_borrower_user_id_users_id_fk" FOREIGN KEY ("borrower_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_borrower_membership_id_memberships_id_fk" FOREIGN KEY ("borrower_membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_borrower_membership_id_memberships_id_fk" FOREIGN KEY ("borrower_membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_expiry" ON "session_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_actor" ON "sessions" USING btree ("actor_id");--> statement-breakpoint
@@ -219,5 +269,18 @@ CREATE INDEX "items_priced" ON "items" USING btree ("owner_group_id") WHERE pric
 CREATE INDEX "items_photo" ON "items" USING btree ("photo_upload_id") WHERE photo_upload_id is not null;--> statement-breakpoint
 CREATE INDEX "likes_newest" ON "likes" USING btree ("user_id","created_at","item_id");--> statement-breakpoint
 CREATE INDEX "notices_group" ON "notices" USING btree ("group_id","pinned","created_at","id");--> statement-breakpoint
+CREATE INDEX "reservations_open" ON "reservations" USING btree ("item_id","end_at") WHERE status in ('pending_payment', 'reserved', 'on_loan', 'overdue', 'returned_pending');--> statement-breakpoint
+CREATE INDEX "reservations_checked_out" ON "reservations" USING btree ("item_id") WHERE status in ('on_loan', 'overdue', 'returned_pending');--> statement-breakpoint
+CREATE INDEX "reservations_item_borrower" ON "reservations" USING btree ("item_id","borrower_id");--> statement-breakpoint
+CREATE INDEX "reservations_borrower_created" ON "reservations" USING btree ("borrower_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reservations_borrower_status" ON "reservations" USING btree ("borrower_id","status","sort_at","id");--> statement-breakpoint
+CREATE INDEX "reservations_group_status" ON "reservations" USING btree ("group_id","status","sort_at","id");--> statement-breakpoint
+CREATE INDEX "reservations_owner_group_status" ON "reservations" USING btree ("owner_group_id","status","sort_at","id") WHERE owner_group_id <> group_id;--> statement-breakpoint
+CREATE INDEX "reservations_expiry" ON "reservations" USING btree ("status","end_at") WHERE status in ('reserved', 'on_loan');--> statement-breakpoint
+CREATE INDEX "reservations_payment_deadline" ON "reservations" USING btree ("payment_deadline") WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "reservations_batch" ON "reservations" USING btree ("batch_id") WHERE batch_id is not null;--> statement-breakpoint
 CREATE INDEX "support_tickets_author" ON "support_tickets" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "uploads_unreferenced" ON "uploads" USING btree ("released_at") WHERE reference_count = 0;
+CREATE INDEX "uploads_unreferenced" ON "uploads" USING btree ("released_at") WHERE reference_count = 0;--> statement-breakpoint
+CREATE UNIQUE INDEX "waitlist_entries_request" ON "waitlist_entries" USING btree ("borrower_id","item_id","start_at","end_at");--> statement-breakpoint
+CREATE INDEX "waitlist_entries_item" ON "waitlist_entries" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "waitlist_entries_group" ON "waitlist_entries" USING btree ("group_id");

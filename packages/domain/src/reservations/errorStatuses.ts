@@ -1,1 +1,20 @@
-export const reservationErrorStatuses = {} as const;
+/** Errors about one item carry RefusalDetails; each 422 also names its field in fieldErrors. */
+export const reservationErrorStatuses = {
+  not_available: 409,
+  blocked_range: 409,
+  invalid_transition: 409,
+  pickup_too_early: 409,
+  pickup_expired: 409,
+  units_checked_out: 409,
+  not_on_loan: 409,
+  free_items_only: 409,
+  payout_account_not_ready: 409,
+  already_available: 409,
+  waitlist_limit_reached: 409,
+  max_days_exceeded: 422,
+  start_in_past: 422,
+  start_too_late: 422,
+  end_not_later: 422,
+  hourly_not_allowed: 422,
+  nonexistent_time: 422,
+} as const;

@@ -1,1 +1,3 @@
-export {};
+export * from './constants';
+export * from './requestSchemas';
+export * from './responseSchemas';

@@ -1,1 +1,2 @@
-export {};
+export * from './calendarDates';
+export * from './types';
