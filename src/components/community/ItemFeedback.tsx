@@ -1,0 +1,8 @@
+interface ItemFeedbackProps {
+  itemId: string;
+  groupId: string;
+}
+
+export function ItemFeedback(_props: ItemFeedbackProps): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+interface NoticeBoardProps {
+  groupId: string;
+}
+
+export function NoticeBoard(_props: NoticeBoardProps): null {
+  return null;
+}

@@ -1,0 +1,8 @@
+interface ImageViewerProps {
+  url: string | null;
+  onClose: () => void;
+}
+
+export function ImageViewer(_props: ImageViewerProps): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FavouriteItems(): null {
+  return null;
+}

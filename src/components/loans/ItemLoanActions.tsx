@@ -1,0 +1,9 @@
+interface ItemLoanActionsProps {
+  itemId: string;
+  groupId?: string;
+  qrCode?: string;
+}
+
+export function ItemLoanActions(_props: ItemLoanActionsProps): null {
+  return null;
+}

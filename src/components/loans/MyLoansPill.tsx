@@ -1,0 +1,3 @@
+export function MyLoansPill(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EmailSettingsCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LocalReminderSync(): null {
+  return null;
+}

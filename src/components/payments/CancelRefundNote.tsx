@@ -1,0 +1,7 @@
+interface CancelRefundNoteProps {
+  reservationId: string;
+}
+
+export function CancelRefundNote(_props: CancelRefundNoteProps): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+interface PaymentStatusProps {
+  reservationId: string;
+}
+
+export function PaymentStatus(_props: PaymentStatusProps): null {
+  return null;
+}

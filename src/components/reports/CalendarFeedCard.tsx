@@ -1,0 +1,3 @@
+export function CalendarFeedCard(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+export const account = {
+  titles: {
+    Account: 'Account',
+  },
+  errors: {},
+  fieldErrors: {},
+};

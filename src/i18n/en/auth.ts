@@ -1,0 +1,8 @@
+export const auth = {
+  titles: {
+    SignIn: 'Sign in',
+    ServerAddress: 'Server address',
+  },
+  errors: {},
+  fieldErrors: {},
+};

@@ -1,0 +1,11 @@
+export const cards = {
+  titles: {
+    JoinGroup: 'Join a group',
+    Members: 'Members and cards',
+    Invitations: 'Invitations',
+    PrintLabels: 'Print labels',
+    PrintCards: 'Print cards',
+  },
+  errors: {},
+  fieldErrors: {},
+};

@@ -1,0 +1,10 @@
+export const community = {
+  titles: {
+    Notices: 'Notices',
+    NoticeEditor: 'Notice',
+    Support: 'Support',
+    Messages: 'Messages',
+  },
+  errors: {},
+  fieldErrors: {},
+};

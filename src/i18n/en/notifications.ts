@@ -1,0 +1,7 @@
+export const notifications = {
+  titles: {
+    Notifications: 'Notifications',
+  },
+  errors: {},
+  fieldErrors: {},
+};

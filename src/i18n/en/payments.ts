@@ -1,0 +1,8 @@
+export const payments = {
+  titles: {
+    Pay: 'Pay',
+    Payments: 'Payments',
+  },
+  errors: {},
+  fieldErrors: {},
+};

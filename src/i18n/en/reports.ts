@@ -1,0 +1,8 @@
+export const reports = {
+  titles: {
+    UsageReport: 'Usage report',
+    AuditLog: 'Activity log',
+  },
+  errors: {},
+  fieldErrors: {},
+};

@@ -1,0 +1,9 @@
+export const scan = {
+  titles: {
+    Scan: 'Scan',
+    ItemCode: 'Item',
+    CardSignIn: 'Membership card',
+  },
+  errors: {},
+  fieldErrors: {},
+};

@@ -1,0 +1,70 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type RootStackParamList = {
+  Home: {groupId?: string} | undefined;
+  SignIn: undefined;
+  ServerAddress: undefined;
+  GroupPicker: undefined;
+  CreateGroup: undefined;
+  Manage: {groupId: string};
+  GroupSettings: {groupId: string};
+  Account: undefined;
+  ItemDetail: {itemId: string; groupId?: string; qrCode?: string};
+  ItemEditor: {groupId: string; itemId?: string; isbn?: string};
+  Folders: {groupId: string};
+  ArchivedItems: {groupId: string};
+  Reserve: {
+    itemId: string;
+    groupId?: string;
+    qrCode?: string;
+    startDate?: string;
+    endDate?: string;
+    qty?: number;
+  };
+  ReserveMany: {groupId: string; itemId?: string; repeatReservationId?: string};
+  MyLoans: undefined;
+  Reservation: {reservationId: string};
+  Extend: {reservationId: string};
+  ReturnCondition: {reservationId: string};
+  GroupLoans: {groupId: string};
+  LendToMember: {groupId: string};
+  ScanReturns: {groupId: string};
+  Notices: {groupId: string};
+  NoticeEditor: {groupId: string; noticeId?: string};
+  Support: undefined;
+  Messages: {reservationId: string};
+  Scan: {groupId?: string} | undefined;
+  ItemCode: {qrCode: string};
+  CardSignIn: {token?: string} | undefined;
+  JoinGroup: {token?: string} | undefined;
+  Members: {groupId: string};
+  Invitations: {groupId: string};
+  PrintLabels: {groupId: string; itemId?: string; folderId?: string};
+  PrintCards: {groupId: string; membershipIds?: string};
+  ImportExport: {groupId: string};
+  IsbnImport: {groupId: string};
+  CardImport: {groupId: string};
+  Pay: {reservationId: string};
+  Payments: {groupId: string};
+  Notifications: undefined;
+  UsageReport: {groupId: string};
+  AuditLog: {groupId: string};
+};
+
+export type RouteName = keyof RootStackParamList;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

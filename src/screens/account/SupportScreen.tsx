@@ -1,0 +1,3 @@
+export default function SupportScreen(): null {
+  return null;
+}

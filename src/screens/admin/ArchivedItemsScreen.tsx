@@ -1,0 +1,3 @@
+export default function ArchivedItemsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function AuditLogScreen(): null {
+  return null;
+}

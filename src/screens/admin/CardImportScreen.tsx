@@ -1,0 +1,3 @@
+export default function CardImportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function FoldersScreen(): null {
+  return null;
+}

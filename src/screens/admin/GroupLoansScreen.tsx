@@ -1,0 +1,3 @@
+export default function GroupLoansScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function GroupSettingsScreen(): null {
+  return null;
+}

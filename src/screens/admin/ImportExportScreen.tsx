@@ -1,0 +1,3 @@
+export default function ImportExportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function InvitationsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function IsbnImportScreen(): null {
+  return null;
+}

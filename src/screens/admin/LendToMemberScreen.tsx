@@ -1,0 +1,3 @@
+export default function LendToMemberScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ManageScreen(): null {
+  return null;
+}

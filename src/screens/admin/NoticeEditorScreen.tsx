@@ -1,0 +1,3 @@
+export default function NoticeEditorScreen(): null {
+  return null;
+}

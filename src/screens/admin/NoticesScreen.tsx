@@ -1,0 +1,3 @@
+export default function NoticesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function PrintCardsScreen(): null {
+  return null;
+}

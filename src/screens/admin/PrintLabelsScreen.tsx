@@ -1,0 +1,3 @@
+export default function PrintLabelsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ScanReturnsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function UsageReportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ServerAddressScreen(): null {
+  return null;
+}

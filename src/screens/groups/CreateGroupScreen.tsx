@@ -1,0 +1,3 @@
+export default function CreateGroupScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function GroupPickerScreen(): null {
+  return null;
+}

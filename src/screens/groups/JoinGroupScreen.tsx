@@ -1,0 +1,3 @@
+export default function JoinGroupScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ItemDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ItemEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ExtendScreen(): null {
+  return null;
+}

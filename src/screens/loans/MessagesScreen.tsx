@@ -1,0 +1,3 @@
+export default function MessagesScreen(): null {
+  return null;
+}

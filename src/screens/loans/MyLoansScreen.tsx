@@ -1,0 +1,3 @@
+export default function MyLoansScreen(): null {
+  return null;
+}

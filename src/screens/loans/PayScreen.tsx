@@ -1,0 +1,3 @@
+export default function PayScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ReservationScreen(): null {
+  return null;
+}

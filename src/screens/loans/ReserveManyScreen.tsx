@@ -1,0 +1,3 @@
+export default function ReserveManyScreen(): null {
+  return null;
+}

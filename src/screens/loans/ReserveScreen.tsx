@@ -1,0 +1,3 @@
+export default function ReserveScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ReturnConditionScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function CardSignInScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ItemCodeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ScanScreen(): null {
+  return null;
+}

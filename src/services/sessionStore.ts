@@ -1,0 +1,44 @@
+import type {Profile, TokenPair} from '@lendcrate/domain';
+
+export interface Session {
+  /** Differs for every sign-in in this process. */
+  id: number;
+  profile: Profile;
+  tokens: TokenPair;
+  /** Aborted when the session ends, which cancels its requests. */
+  controller: AbortController;
+}
+
+export interface SessionState {
+  serverUrl: string | null;
+  session: Session | null;
+  /** True when the server, not the user, ended the last session. */
+  wasRevoked: boolean;
+}
+
+let state: SessionState = {serverUrl: null, session: null, wasRevoked: false};
+const listeners = new Set<() => void>();
+
+export function getSessionState(): SessionState {
+  return state;
+}
+
+export function updateSessionState(changes: Partial<SessionState>): void {
+  state = {...state, ...changes};
+  listeners.forEach(listener => listener());
+}
+
+/** Has no effect once the session with sessionId has ended. */
+export function updateSession(
+  sessionId: number,
+  changes: Partial<Pick<Session, 'profile' | 'tokens'>>,
+): void {
+  if (state.session?.id === sessionId) {
+    updateSessionState({session: {...state.session, ...changes}});
+  }
+}
+
+export function subscribeToSession(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
