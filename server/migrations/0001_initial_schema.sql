@@ -170,6 +170,8 @@ CREATE TABLE "reservations" (
 	"qty" integer NOT NULL,
 	"start_at" timestamp (3) with time zone NOT NULL,
 	"end_at" timestamp (3) with time zone NOT NULL,
+	"grace_start_at" timestamp (3) with time zone NOT NULL,
+	"grace_end_at" timestamp (3) with time zone NOT NULL,
 	"is_hourly" boolean NOT NULL,
 	"time_zone" text NOT NULL,
 	"status" text NOT NULL,
@@ -270,6 +272,7 @@ CREATE INDEX "items_photo" ON "items" USING btree ("photo_upload_id") WHERE phot
 CREATE INDEX "likes_newest" ON "likes" USING btree ("user_id","created_at","item_id");--> statement-breakpoint
 CREATE INDEX "notices_group" ON "notices" USING btree ("group_id","pinned","created_at","id");--> statement-breakpoint
 CREATE INDEX "reservations_open" ON "reservations" USING btree ("item_id","end_at") WHERE status in ('pending_payment', 'reserved', 'on_loan', 'overdue', 'returned_pending');--> statement-breakpoint
+CREATE INDEX "reservations_started" ON "reservations" USING btree ("item_id","grace_start_at") WHERE status in ('pending_payment', 'reserved', 'on_loan', 'overdue', 'returned_pending');--> statement-breakpoint
 CREATE INDEX "reservations_checked_out" ON "reservations" USING btree ("item_id") WHERE status in ('on_loan', 'overdue', 'returned_pending');--> statement-breakpoint
 CREATE INDEX "reservations_item_borrower" ON "reservations" USING btree ("item_id","borrower_id");--> statement-breakpoint
 CREATE INDEX "reservations_borrower_created" ON "reservations" USING btree ("borrower_id","created_at","id");--> statement-breakpoint

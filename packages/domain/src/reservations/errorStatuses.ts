@@ -11,6 +11,8 @@ export const reservationErrorStatuses = {
   payout_account_not_ready: 409,
   already_available: 409,
   waitlist_limit_reached: 409,
+  unconfirmed_conflicts: 409,
+  fee_too_large: 422,
   max_days_exceeded: 422,
   start_in_past: 422,
   start_too_late: 422,

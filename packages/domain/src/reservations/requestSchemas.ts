@@ -6,7 +6,10 @@ import {
   idSchema,
 } from '../common/fieldSchemas';
 import {pageQuerySchema} from '../common/pageSchemas';
-import {messageContentSchema} from '../community/messageSchemas';
+import {
+  messageContentSchema,
+  messageInputSchema,
+} from '../community/messageSchemas';
 import {countDays} from '../time/calendarDates';
 import {
   MAX_BATCH_ITEMS,
@@ -80,19 +83,12 @@ export const lendInputSchema = z.object({
 });
 export type LendInput = z.output<typeof lendInputSchema>;
 
-/** POST /reservations/:id/condition → Reservation. */
-export const conditionInputSchema = messageContentSchema.refine(
-  note => note.text !== '' || note.imageUrls.length > 0,
-  {
-    path: ['text'],
-    message: 'text or imageUrls is required',
-    params: {code: 'required'},
-  },
-);
-
-/** POST /reservations/:id/return → Reservation. pickup, cancel, confirm and reject take no body. */
+/**
+ * POST /reservations/:id/return → Reservation. pickup, cancel, confirm and reject take no body.
+ * After the return, POST /reservations/:id/condition takes condition as its body.
+ */
 export const returnInputSchema = z.object({
-  condition: conditionInputSchema.optional(),
+  condition: messageInputSchema.optional(),
 });
 export type ReturnInput = z.output<typeof returnInputSchema>;
 

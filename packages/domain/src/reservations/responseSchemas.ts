@@ -181,3 +181,14 @@ export const waitlistEntrySchema = z.object({
   ...localPeriodSchema.shape,
 });
 export type WaitlistEntry = z.output<typeof waitlistEntrySchema>;
+
+/** An element of details.conflicts in an unconfirmed_conflicts error. */
+export const reservationConflictSchema = z.object({
+  reservationId: idSchema,
+  itemId: idSchema,
+  itemName: z.string(),
+  borrowerName: z.string(),
+  qty: z.int(),
+  ...localPeriodSchema.shape,
+});
+export type ReservationConflict = z.output<typeof reservationConflictSchema>;

@@ -1,2 +1,5 @@
 export * from './calendarDates';
+export * from './intervals';
+export * from './periods';
+export * from './timeZones';
 export * from './types';

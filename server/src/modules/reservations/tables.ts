@@ -48,6 +48,9 @@ export const reservations = pgTable(
     startAt: createInstantColumn().notNull(),
     /** Exclusive. */
     endAt: createInstantColumn().notNull(),
+    /** startAt and endAt widened by the item's grace days, so that SQL converts no time zones. */
+    graceStartAt: createInstantColumn().notNull(),
+    graceEndAt: createInstantColumn().notNull(),
     isHourly: boolean().notNull(),
     /** The owner group's at creation, so history keeps its local dates. */
     timeZone: text().notNull(),
@@ -79,6 +82,9 @@ export const reservations = pgTable(
   table => [
     index('reservations_open')
       .on(table.itemId, table.endAt)
+      .where(sql`status in ${formatStatusList(OPEN_STATUSES)}`),
+    index('reservations_started')
+      .on(table.itemId, table.graceStartAt)
       .where(sql`status in ${formatStatusList(OPEN_STATUSES)}`),
     index('reservations_checked_out')
       .on(table.itemId)

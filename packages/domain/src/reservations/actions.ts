@@ -1,0 +1,55 @@
+import {DAY_MS} from '../time/calendarDates';
+import {RESERVATION_ACTIONS, type ReservationAction} from './constants';
+import {isFreeReservation} from './fees';
+import {canApplyTransition} from './transitions';
+import type {ReservationState} from './types';
+
+/** How long after a return its condition can be reported. */
+const CONDITION_REPORT_WINDOW_MS = DAY_MS;
+
+export interface ActionContext {
+  reservation: ReservationState & {
+    returnedAt: Date | null;
+    conditionNote: string | null;
+    repairBlockedAt: Date | null;
+  };
+  item: {price: number | null; isArchived: boolean};
+  /** The caller is the borrower, a manager, or both. */
+  access: {isOwn: boolean; isManager: boolean; canEditItem: boolean};
+  now: number;
+}
+
+/** The actions that the status and the caller's role allow. Availability is checked when one is taken. */
+export function listReservationActions({
+  reservation,
+  item,
+  access,
+  now,
+}: ActionContext): ReservationAction[] {
+  const {status, returnedAt, conditionNote} = reservation;
+  const canReserve = access.isOwn && !item.isArchived;
+  const isExtensible = canApplyTransition('extend', status);
+  const isFree = isFreeReservation(reservation, item);
+  const isAllowed: Record<ReservationAction, boolean> = {
+    pay: access.isOwn && canApplyTransition('pay', status),
+    pickup: canApplyTransition('pickup', status) && now < reservation.end,
+    return: canApplyTransition('return', status),
+    confirm: access.isManager && canApplyTransition('confirm', status),
+    reject: access.isManager && canApplyTransition('reject', status),
+    cancel: canApplyTransition('cancel', status),
+    extend: isExtensible && isFree,
+    reserveFollowOn: canReserve && isExtensible && !isFree,
+    reserveAgain:
+      canReserve && (status === 'returned' || status === 'cancelled'),
+    reportCondition:
+      conditionNote === null &&
+      returnedAt !== null &&
+      now < returnedAt.getTime() + CONDITION_REPORT_WINDOW_MS,
+    blockForRepair:
+      access.canEditItem &&
+      !item.isArchived &&
+      conditionNote !== null &&
+      reservation.repairBlockedAt === null,
+  };
+  return RESERVATION_ACTIONS.filter(action => isAllowed[action]);
+}
