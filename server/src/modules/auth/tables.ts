@@ -24,7 +24,7 @@ export const signInCodes = pgTable(
   {
     id: createIdColumn(),
     email: text().notNull(),
-    /** Null once used or replaced, and for an address that has no account. */
+    /** Null once used or replaced. */
     codeHash: text(),
     /** Set by sign-up; the account is created when the code is verified. */
     displayName: text(),

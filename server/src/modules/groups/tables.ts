@@ -42,6 +42,9 @@ export const memberships = pgTable(
   },
   table => [
     uniqueIndex('memberships_user_group').on(table.userId, table.groupId),
+    index('memberships_actor')
+      .on(sql`coalesce(user_id, id)`)
+      .where(sql`not revoked`),
     index('memberships_active')
       .on(table.groupId, table.createdAt, table.id)
       .where(sql`not revoked`),
