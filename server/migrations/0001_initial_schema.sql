@@ -1,3 +1,18 @@
+CREATE TABLE "idempotency_keys" (
+	"actor_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"encrypted_result" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_actor_id_key_pk" PRIMARY KEY("actor_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limit_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "session_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -246,6 +261,7 @@ ALTER TABLE "reservations" ADD CONSTRAINT "reservations_borrower_user_id_users_i
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_borrower_membership_id_memberships_id_fk" FOREIGN KEY ("borrower_membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_borrower_membership_id_memberships_id_fk" FOREIGN KEY ("borrower_membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_expiry" ON "session_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_actor" ON "sessions" USING btree ("actor_id");--> statement-breakpoint
@@ -255,6 +271,7 @@ CREATE UNIQUE INDEX "folders_sibling_name" ON "folders" USING btree ("group_id",
 CREATE INDEX "folders_parent" ON "folders" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "invitations_group" ON "invitations" USING btree ("group_id","expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_group" ON "memberships" USING btree ("user_id","group_id");--> statement-breakpoint
+CREATE INDEX "memberships_actor" ON "memberships" USING btree (coalesce(user_id, id)) WHERE not revoked;--> statement-breakpoint
 CREATE INDEX "memberships_active" ON "memberships" USING btree ("group_id","created_at","id") WHERE not revoked;--> statement-breakpoint
 CREATE INDEX "blocked_ranges_item" ON "blocked_ranges" USING btree ("item_id","end_at");--> statement-breakpoint
 CREATE INDEX "group_hashtags_most_used" ON "group_hashtags" USING btree ("group_id",(-item_count),"hashtag");--> statement-breakpoint

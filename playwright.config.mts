@@ -1,0 +1,27 @@
+import {availableParallelism} from 'node:os';
+import {defineConfig} from '@playwright/test';
+import {findChromium} from './dev/chromium';
+import {loadEnvironmentFile} from './server/src/core/runProgram';
+
+loadEnvironmentFile();
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {
+    viewport: {width: 390, height: 844},
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    actionTimeout: 15_000,
+    // Tests of offline start allow it; elsewhere it would only precache.
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium(), args: ['--disable-gpu']},
+  },
+});

@@ -1,0 +1,4 @@
+import type {ServerModule} from '../../core/serverModule';
+import {accountRoutes} from './routes';
+
+export const accountsModule: ServerModule = {routes: accountRoutes};

@@ -1,0 +1,3 @@
+import type {ServerModule} from '../../core/serverModule';
+
+export const likesModule: ServerModule = {};

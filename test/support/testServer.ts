@@ -1,0 +1,125 @@
+import {createApiClient, requireSuccess} from '../../dev/apiClient';
+import {createTemporaryDatabase} from '../../dev/databases';
+import {runJobsToCompletion, waitForIdleQueue} from '../../dev/jobControl';
+import {startDevServer} from '../../dev/startDevServer';
+import {createSessionClient, createUserClient} from '../../dev/userClients';
+import {loadEnvironmentFile} from '../../server/src/core/runProgram';
+
+/** A Monday. Every test starts at this instant. */
+export const START_TIME = '2027-03-01T09:00:00Z';
+
+/** Starts the dev server in this process, on a database of its own. */
+export async function startTestServer({environment = {}, ...options} = {}) {
+  loadEnvironmentFile();
+  const {databaseUrl, drop} = await createTemporaryDatabase();
+  const devServer = await startDevServer({
+    ...options,
+    environment: {
+      LOG_LEVEL: 'error',
+      ...environment,
+      DATABASE_URL: databaseUrl,
+    },
+  }).catch(async error => {
+    await drop();
+    throw error;
+  });
+  const {url, runtime, clock, mailbox} = devServer;
+  const {context} = runtime;
+  clock.setTime(new Date(START_TIME));
+
+  const createUser = (displayName = 'Test user', fields = {}) =>
+    createUserClient(context, url, {displayName, ...fields});
+
+  async function listMails(to?: string) {
+    await waitForIdleQueue(runtime);
+    return mailbox.listMails(to);
+  }
+
+  return {
+    ...devServer,
+    context,
+    databaseUrl,
+    anonymous: createApiClient(url),
+    createUser,
+    listMails,
+
+    /** Sets the clock and runs every job. */
+    async setClock(instant: string | Date) {
+      clock.setTime(new Date(instant));
+      await runJobsToCompletion(runtime);
+    },
+
+    async readSignInCode(email: string) {
+      const [mail] = await listMails(email);
+      return /\d{6}/.exec(mail.text)[0];
+    },
+
+    async queryRows(text: string, values?: unknown[]) {
+      return (await context.db.$client.query(text, values)).rows;
+    },
+
+    /** Returns the group with `admin`, a client, and functions that populate it. */
+    async createGroup({admin: existingAdmin = undefined, ...fields} = {}) {
+      const admin = existingAdmin ?? (await createUser('Group admin'));
+      const group = await requireSuccess(
+        admin.post('/groups', {
+          name: 'Film club',
+          timeZone: 'UTC',
+          currency: 'EUR',
+          ...fields,
+        }),
+      );
+      return {
+        ...group,
+        admin,
+        createItem: (itemFields = {}) =>
+          requireSuccess(
+            admin.post('/items', {
+              name: 'Tripod',
+              groupIds: [group.id],
+              ...itemFields,
+            }),
+          ),
+
+        /** userOrName is a client, or the name of a new account. */
+        async addMember(userOrName = 'Group member', role = 'member') {
+          const user =
+            typeof userOrName === 'string'
+              ? await createUser(userOrName)
+              : userOrName;
+          const {token} = await requireSuccess(
+            admin.post(`/groups/${group.id}/invitations`),
+          );
+          const {membershipId} = await requireSuccess(
+            user.post('/groups/join', {token}),
+          );
+          if (role !== 'member') {
+            await requireSuccess(
+              admin.patch(`/memberships/${membershipId}`, {role}),
+            );
+          }
+          return {...user, membershipId};
+        },
+
+        /** Returns a client that is signed in as a new card. */
+        async addCard(cardLabel = 'Desk 1') {
+          const {id, cardToken} = await requireSuccess(
+            admin.post(`/groups/${group.id}/cards`, {cardLabel}),
+          );
+          const client = await createSessionClient(context, url, {
+            actorId: id,
+            isCard: true,
+          });
+          return {...client, membershipId: id, cardToken, cardLabel};
+        },
+      };
+    },
+
+    async stop() {
+      await devServer.stop();
+      await drop();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
