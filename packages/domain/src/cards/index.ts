@@ -1,3 +1,5 @@
+export * from './idleTimeout';
 export * from './links';
+export * from './scannedCodes';
 export * from './schemas';
 export * from './sheets';
