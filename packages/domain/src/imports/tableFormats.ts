@@ -1,0 +1,70 @@
+import {normalizeSearchText} from '../common/text';
+import type {CardImportField, ImportField, ItemImportField} from './fields';
+import {IMPORT_LIMITS} from './limits';
+
+export interface TableFormat<Field extends ImportField> {
+  /** Keyed by the normalised field names and synonyms. */
+  fieldsByHeader: ReadonlyMap<string, Field>;
+  /** At least one of these must have a column. */
+  identifyingFields: readonly Field[];
+  maxRowCount: number;
+  rowLimitCode: 'too_many_rows' | 'too_many_card_rows';
+}
+
+/** Ignores case, character width, spacing, invisible characters and punctuation between words. */
+export function normalizeHeader(header: string): string {
+  return normalizeSearchText(header).replace(/[\s\u200b_.:*?・-]/g, '');
+}
+
+function indexSynonyms<Field extends ImportField>(
+  synonymsByField: Record<Field, string>,
+): Map<string, Field> {
+  return new Map(
+    (Object.keys(synonymsByField) as Field[]).flatMap(field =>
+      [field, ...synonymsByField[field].split(',')]
+        .map(header => [normalizeHeader(header), field] as const)
+        .filter(([header]) => header !== ''),
+    ),
+  );
+}
+
+export const ITEM_TABLE_FORMAT: TableFormat<ItemImportField> = {
+  fieldsByHeader: indexSynonyms<ItemImportField>({
+    // An inventory's "Asset ID" is not an item id, and its "Cost" is not a daily fee.
+    id: '',
+    price: '',
+    name: `title, item, item name, book title, book name, product, product name, equipment,
+      equipment name, asset name, 品名, 名前, 名称, 品目, 商品名, 備品名, 物品名, 機材名,
+      アイテム名, タイトル, 書名, 書籍名, 題名`,
+    description: `notes, note, details, comments, comment, remarks, memo, desc,
+      item description, 説明, 備考, メモ, 詳細, 概要`,
+    hashtags: 'tags, tag, hashtag, keywords, タグ, ハッシュタグ, キーワード',
+    isbn: 'isbn13, isbn10, isbn number, isbn code, isbnコード, isbn番号',
+    author: 'authors, author(s), author name, writer, 著者, 著者名, 作者',
+    publisher: 'publishers, publisher name, 出版社, 出版社名, 出版者, 発行元',
+    maxDays: `maximum days, max loan days, loan days, maximum days of use, 最大日数,
+      貸出日数, 最大貸出日数, 最大利用日数`,
+    stock: `quantity, qty, copies, number of copies, no of copies, count, units,
+      stock quantity, 数量, 在庫, 在庫数, 個数, 冊数, 台数`,
+    hourly: 'hourly lending, by the hour, 時間貸し, 時間貸出, 時間単位',
+    folder:
+      'folder path, category, フォルダ, フォルダー, カテゴリ, カテゴリー, 分類',
+    graceBefore: 'grace days before, 前の予備日',
+    graceAfter: 'grace days after, 後の予備日',
+    allowNonMembers: 'non-members, メンバー以外への貸出',
+    userReturn: 'self return, ユーザー返却',
+  }),
+  identifyingFields: ['name', 'isbn', 'id'],
+  maxRowCount: IMPORT_LIMITS.itemRowCount,
+  rowLimitCode: 'too_many_rows',
+};
+
+export const CARD_TABLE_FORMAT: TableFormat<CardImportField> = {
+  fieldsByHeader: indexSynonyms<CardImportField>({
+    cardLabel: `label, name, names, full name, display name, card name, member, member name,
+      student, student name, pupil, pupil name, 名前, 氏名, カード名, ラベル, 生徒名, 会員名`,
+  }),
+  identifyingFields: ['cardLabel'],
+  maxRowCount: IMPORT_LIMITS.cardRowCount,
+  rowLimitCode: 'too_many_card_rows',
+};

@@ -1,0 +1,130 @@
+import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding.js';
+import {
+  createFieldError,
+  DomainError,
+  findHeaderRow,
+  IMPORT_LIMITS,
+  normalizeLineBreaks,
+  type ImportField,
+  type SheetRow,
+  type TableFormat,
+} from '@lendcrate/domain';
+import Papa from 'papaparse';
+import {
+  createSheetRow,
+  createSheetSizeError,
+  MAX_CELL_COUNT,
+  MAX_READ_ROW_COUNT,
+} from './sheetRows';
+
+const DELIMITERS = [',', ';', '\t'];
+const SAMPLE_LENGTH = 64 * 1024;
+/** Excel reads this first line as the delimiter and does not show it as a row. */
+const DELIMITER_DECLARATION = /^"?sep=([,;\t])"?\n/i;
+
+function decodeText(bytes: Buffer, encodingLabel: string): string {
+  const encoding = normalizeEncoding(encodingLabel);
+  if (!encoding) {
+    throw createFieldError(
+      'encoding',
+      'invalid',
+      `encoding "${encodingLabel}" is not a WHATWG encoding label`,
+    );
+  }
+  const text = legacyHookDecode(bytes, encoding);
+  // Single-byte decoders map unassigned bytes to C1 control characters instead of U+FFFD.
+  const garbledPattern =
+    encoding === 'utf-8' ? /[\0\ufffd]/ : /[\0\ufffd\x80-\x9f]/;
+  if (garbledPattern.test(text)) {
+    throw new DomainError(
+      'invalid_encoding',
+      `The file is not valid ${encoding} text; send its encoding, such as windows-1252 or shift_jis, or save it as UTF-8`,
+      {details: {encoding}},
+    );
+  }
+  return normalizeLineBreaks(text);
+}
+
+/** Removes trailing empty rows, of which spreadsheets save up to a million, and bounds the parser's work. */
+function trimAndCheckSize(text: string): string {
+  let cellCount = 0;
+  let lastValueIndex = 0;
+  for (let index = 0; index < text.length; index++) {
+    switch (text[index]) {
+      case ',':
+      case ';':
+      case '\t':
+      case '\n':
+        cellCount++;
+        break;
+      default:
+        if (cellCount > MAX_CELL_COUNT) {
+          throw createSheetSizeError();
+        }
+        lastValueIndex = index;
+    }
+  }
+  return text.slice(0, lastValueIndex + 1);
+}
+
+/** Prefers the delimiter under which the header names the most fields, because a title row can mislead papaparse's guess. */
+function selectDelimiter(
+  text: string,
+  format: TableFormat<ImportField>,
+): string {
+  const parseSample = (delimiter?: string): Papa.ParseResult<string[]> =>
+    Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
+      delimiter,
+      delimitersToGuess: DELIMITERS,
+      newline: '\n',
+      skipEmptyLines: 'greedy',
+    });
+  const countMatches = (delimiter: string): number => {
+    const rows = parseSample(delimiter)
+      .data.slice(0, IMPORT_LIMITS.headerSearchRowCount)
+      .map((cells, index) => ({rowNumber: index + 1, cells}));
+    return findHeaderRow(rows, format).matchCount;
+  };
+  return [...new Set([parseSample().meta.delimiter, ...DELIMITERS])]
+    .map(delimiter => ({delimiter, matchCount: countMatches(delimiter)}))
+    .reduce((best, next) => (next.matchCount > best.matchCount ? next : best))
+    .delimiter;
+}
+
+function parseRows(text: string, delimiter: string): SheetRow[] {
+  const rows: SheetRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    // Fast mode splits the whole text before the first step.
+    fastMode: false,
+    step: ({data, errors: [error]}, parser) => {
+      rowNumber++;
+      if (error) {
+        throw new DomainError(
+          'invalid_quotes',
+          `Row ${rowNumber} has an unclosed or misplaced quote: ${error.message}`,
+          {details: {rowNumber}},
+        );
+      }
+      const row = createSheetRow(rowNumber, data);
+      if (row && rows.push(row) === MAX_READ_ROW_COUNT) {
+        parser.abort();
+      }
+    },
+  });
+  return rows;
+}
+
+export function readCsvRows(
+  bytes: Buffer,
+  format: TableFormat<ImportField>,
+  encodingLabel?: string,
+): SheetRow[] {
+  const text = decodeText(bytes, encodingLabel || 'utf-8');
+  const [declaration = '', declaredDelimiter] =
+    DELIMITER_DECLARATION.exec(text) ?? [];
+  const body = trimAndCheckSize(text.slice(declaration.length));
+  return parseRows(body, declaredDelimiter ?? selectDelimiter(body, format));
+}
