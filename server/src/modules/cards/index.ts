@@ -1,3 +1,4 @@
 import type {ServerModule} from '../../core/serverModule';
+import {cardRoutes} from './routes';
 
-export const cardsModule: ServerModule = {};
+export const cardsModule: ServerModule = {routes: cardRoutes};
