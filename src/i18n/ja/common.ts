@@ -1,3 +1,36 @@
 import type {common as en} from '../en/common';
 
-export const common: typeof en = {};
+export const common: typeof en = {
+  add: '追加',
+  cancel: 'キャンセル',
+  close: '閉じる',
+  delete: '削除',
+  done: '完了',
+  edit: '編集',
+  remove: '削除',
+  retry: '再試行',
+  save: '保存',
+  saved: '保存しました',
+  search: '検索',
+  loading: '読み込み中',
+  showMore: 'もっと見る',
+  noMatches: '一致するものがありません。',
+  notSelected: '選択…',
+  labelledValue: '{{label}}：{{value}}',
+  increase: '{{label}}を増やす',
+  decrease: '{{label}}を減らす',
+  loadFailed: '読み込めませんでした',
+  notCachedTitle: '接続がありません',
+  notCachedMessage:
+    'この内容はまだ端末に保存されていません。接続が戻ると読み込まれます。',
+  calendar: {
+    previousMonth: '前の月',
+    nextMonth: '次の月',
+    today: '今日',
+    selected: '選択中',
+    chooseFirstDay: '開始日を選んでください。',
+    chooseLastDay: '最終日を選んでください。1日だけならこのままで構いません。',
+    dayCount_one: '{{count}}日間',
+    dayCount_other: '{{count}}日間',
+  },
+};

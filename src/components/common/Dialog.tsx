@@ -1,0 +1,108 @@
+import {Overlay} from '@rneui/themed';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {
+  createThemedStyles,
+  layoutStyles,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+interface DialogProps {
+  /** Defaults to true, for dialogs that are mounted only while open. */
+  visible?: boolean;
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays visible under the content; usually a ButtonRow. Without it the title has a Close button. */
+  footer?: ReactNode;
+  /** Set to false when the content is a list. */
+  scrollable?: boolean;
+}
+
+export function Dialog({
+  visible = true,
+  title,
+  onClose,
+  children,
+  footer,
+  scrollable = true,
+}: DialogProps): ReactElement | null {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  if (!visible) {
+    return null;
+  }
+  return (
+    <Overlay
+      isVisible
+      aria-label={title}
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onBackdropPress={onClose}
+      pressableProps={{accessible: false, tabIndex: -1}}
+      backdropStyle={styles.backdrop}
+      overlayStyle={styles.dialog}>
+      <View style={styles.header}>
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={2}
+          style={layoutStyles.fill}>
+          {title}
+        </Text>
+        {!footer && (
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            color="secondaryText"
+            onPress={onClose}
+            style={styles.closeButton}
+          />
+        )}
+      </View>
+      {scrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.content, layoutStyles.shrink]}>{children}</View>
+      )}
+      {footer ? <View style={styles.content}>{footer}</View> : null}
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  backdrop: {backgroundColor: colors.backdrop},
+  dialog: {
+    width: '92%',
+    maxWidth: sizes.dialogWidth,
+    maxHeight: '86%',
+    padding: 0,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.dialog,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+  },
+  closeButton: {margin: -10},
+  scrollView: {flexGrow: 0},
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+  },
+}));

@@ -1,0 +1,53 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Calendar} from 'react-native-calendars';
+import {spacing} from '../../theme';
+import {CalendarContext, type CalendarDayOptions} from './calendarContext';
+import {CalendarDay} from './CalendarDay';
+import {CalendarHeader, type CalendarHeaderProps} from './CalendarHeader';
+
+export type MonthCalendarProps = CalendarHeaderProps & CalendarDayOptions;
+
+const calendarTheme = {
+  calendarBackground: 'transparent',
+  weekVerticalMargin: 1,
+};
+
+function renderEmptyHeader(): null {
+  return null;
+}
+
+/** Imports react-native-calendars, so only lazily loaded screens should import this file. */
+export function MonthCalendar({
+  month,
+  onMonthChange,
+  ...dayOptions
+}: MonthCalendarProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      {/* Outside Calendar, so the month buttons keep the focus when key remounts it. */}
+      <CalendarHeader
+        month={month}
+        onMonthChange={onMonthChange}
+        minDate={dayOptions.minDate}
+        maxDate={dayOptions.maxDate}
+      />
+      <CalendarContext value={dayOptions}>
+        <Calendar
+          key={month}
+          current={`${month}-01`}
+          hideExtraDays
+          customHeader={renderEmptyHeader}
+          dayComponent={CalendarDay}
+          theme={calendarTheme}
+          style={styles.calendar}
+        />
+      </CalendarContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {marginHorizontal: -spacing.sm},
+  calendar: {paddingLeft: 0, paddingRight: 0},
+});

@@ -1,0 +1,108 @@
+import type {Page} from '@lendcrate/domain';
+import {useMemo, type ReactElement} from 'react';
+import {FlatList, StyleSheet, View, type FlatListProps} from 'react-native';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {spacing} from '../../theme';
+import {InlineError} from './InlineError';
+import {LoadingIndicator} from './LoadingIndicator';
+import {QueryFallback, type QueryStatus} from './QueryFallback';
+import {useContentStyle, type ContentLayout} from './useContentStyle';
+import {useRefreshControl} from './useRefreshControl';
+
+/** The members of a useInfiniteQuery result that PagedList reads. */
+export interface PagedQuery<Row> extends QueryStatus {
+  data: {pages: Page<Row>[]} | undefined;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  isRefetchError: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface PagedListProps<Row>
+  extends
+    ContentLayout,
+    Omit<FlatListProps<Row>, 'data' | 'renderItem' | 'onRefresh'> {
+  query: PagedQuery<Row>;
+  renderRow: (row: Row, index: number) => ReactElement;
+  /** Shown when the query has loaded no rows. */
+  empty: ReactElement;
+  /** Stays mounted in every query state. */
+  header?: ReactElement;
+  /** Runs on pull to refresh, in addition to the refetch of query. */
+  onRefresh?: () => unknown;
+}
+
+export function PagedList<Row extends {id: string}>({
+  query,
+  renderRow,
+  empty,
+  header,
+  onRefresh,
+  wide,
+  hasFloatingButton,
+  headerless,
+  contentContainerStyle,
+  ...listProps
+}: PagedListProps<Row>): ReactElement {
+  const isOnline = useIsOnline();
+  const contentStyle = useContentStyle({wide, hasFloatingButton, headerless});
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([query.refetch(), onRefresh?.()]),
+  );
+  const rows = useMemo(
+    () => query.data?.pages.flatMap(page => page.data),
+    [query.data],
+  );
+  const hasRefetchError = isOnline && query.isRefetchError;
+
+  function handleEndReached(): void {
+    if (
+      query.hasNextPage &&
+      !query.isFetchingNextPage &&
+      !query.isFetchNextPageError
+    ) {
+      query.fetchNextPage();
+    }
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (query.isFetchingNextPage) {
+      return <LoadingIndicator compact />;
+    }
+    return query.isFetchNextPageError ? (
+      <InlineError error={query.error} onRetry={() => query.fetchNextPage()} />
+    ) : null;
+  }
+
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={row => row.id}
+      renderItem={({item, index}) => renderRow(item, index)}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      onEndReached={handleEndReached}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={
+        header || hasRefetchError ? (
+          <View style={styles.rows}>
+            {header}
+            {hasRefetchError && (
+              <InlineError
+                error={query.error}
+                onRetry={() => query.refetch()}
+              />
+            )}
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={rows ? empty : <QueryFallback query={query} />}
+      ListFooterComponent={renderFooter()}
+      contentContainerStyle={[contentStyle, styles.rows, contentContainerStyle]}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({rows: {gap: spacing.sm}});

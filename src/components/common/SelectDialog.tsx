@@ -1,0 +1,134 @@
+import {normalizeSearchText} from '@lendcrate/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, View} from 'react-native';
+import {createThemedStyles, layoutStyles, radii, spacing} from '../../theme';
+import {Dialog} from './Dialog';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {TextField} from './TextField';
+import {Touchable} from './Touchable';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 9;
+
+export interface SelectOption<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+interface SelectDialogProps<Value> {
+  visible?: boolean;
+  title: string;
+  options: readonly SelectOption<Value>[];
+  value?: Value;
+  /** Followed by onClose. */
+  onChange: (value: Value) => void;
+  onClose: () => void;
+  /** Defaults to true for long lists. */
+  searchable?: boolean;
+}
+
+export function SelectDialog<Value>({
+  visible,
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+  searchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT,
+}: SelectDialogProps<Value>): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const [searchText, setSearchText] = useState('');
+  const keyword = normalizeSearchText(searchText.trim());
+  const matchingOptions = options.filter(({label, description = ''}) =>
+    normalizeSearchText(`${label} ${description}`).includes(keyword),
+  );
+
+  function handleClose(): void {
+    setSearchText('');
+    onClose();
+  }
+
+  function renderOption({
+    item: option,
+  }: {
+    item: SelectOption<Value>;
+  }): ReactElement {
+    const isSelected = option.value === value;
+    return (
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        disabled={option.disabled}
+        onPress={() => {
+          onChange(option.value);
+          handleClose();
+        }}
+        style={[
+          layoutStyles.row,
+          styles.option,
+          isSelected && styles.selected,
+        ]}>
+        {option.icon && <Icon name={option.icon} size={20} />}
+        <View style={layoutStyles.fill}>
+          <Text bold={isSelected} color={isSelected ? 'primary' : 'text'}>
+            {option.label}
+          </Text>
+          {option.description ? (
+            <Text variant="caption">{option.description}</Text>
+          ) : null}
+        </View>
+        {isSelected && <Icon name="check" size={20} />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <Dialog
+      visible={visible}
+      title={title}
+      onClose={handleClose}
+      scrollable={false}>
+      {searchable && (
+        <TextField
+          label={t('common.search')}
+          placeholder={t('common.search')}
+          hideLabel
+          icon="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <FlatList
+        role="radiogroup"
+        aria-label={title}
+        data={matchingOptions}
+        extraData={value}
+        keyExtractor={option => String(option.value)}
+        renderItem={renderOption}
+        initialNumToRender={30}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <Text color="secondaryText" centered>
+            {t('common.noMatches')}
+          </Text>
+        }
+      />
+    </Dialog>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  option: {
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.row,
+  },
+  selected: {backgroundColor: colors.primaryTint},
+}));

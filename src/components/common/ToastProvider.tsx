@@ -1,0 +1,104 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  createThemedStyles,
+  layoutStyles,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+const DURATIONS_MS = {success: 4000, error: 8000};
+/** Clears the tab bar and page footers. */
+const BOTTOM_OFFSET = 84;
+
+type ToastKind = keyof typeof DURATIONS_MS;
+type ShowToast = (message: string, kind?: ToastKind) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function ToastProvider({children}: {children: ReactNode}): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<{message: string; kind: ToastKind} | null>(
+    null,
+  );
+
+  const showToast = useCallback<ShowToast>((message, kind = 'success') => {
+    setToast({message, kind});
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    const timeoutId = setTimeout(
+      () => setToast(null),
+      DURATIONS_MS[toast.kind],
+    );
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      <View
+        role="status"
+        style={[styles.region, {bottom: BOTTOM_OFFSET + insets.bottom}]}>
+        {toast && (
+          <View style={styles.toast}>
+            <Icon
+              name={toast.kind === 'error' ? 'error-outline' : 'check-circle'}
+              size={20}
+              color="onToast"
+            />
+            <Text color="onToast" style={layoutStyles.shrink}>
+              {toast.message}
+            </Text>
+          </View>
+        )}
+      </View>
+    </ToastContext>
+  );
+}
+
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (!showToast) {
+    throw new Error('useToast requires a ToastProvider ancestor');
+  }
+  return showToast;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  region: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.row,
+    backgroundColor: colors.toast,
+  },
+}));
