@@ -3,7 +3,6 @@ import {
   createFieldError,
   DomainError,
   findHeaderRow,
-  IMPORT_LIMITS,
   normalizeLineBreaks,
   type ImportField,
   type SheetRow,
@@ -67,7 +66,10 @@ function trimAndCheckSize(text: string): string {
   return text.slice(0, lastValueIndex + 1);
 }
 
-/** Prefers the delimiter under which the header names the most fields, because a title row can mislead papaparse's guess. */
+/**
+ * A title row or a one-column file can mislead papaparse's guess. It yields to a delimiter
+ * under which the header names more fields, or fewer rows are wider than the header.
+ */
 function selectDelimiter(
   text: string,
   format: TableFormat<ImportField>,
@@ -79,16 +81,21 @@ function selectDelimiter(
       newline: '\n',
       skipEmptyLines: 'greedy',
     });
-  const countMatches = (delimiter: string): number => {
-    const rows = parseSample(delimiter)
-      .data.slice(0, IMPORT_LIMITS.headerSearchRowCount)
-      .map((cells, index) => ({rowNumber: index + 1, cells}));
-    return findHeaderRow(rows, format).matchCount;
+  const scoreDelimiter = (delimiter: string): number => {
+    const rows = parseSample(delimiter).data.map((cells, index) => ({
+      rowNumber: index + 1,
+      cells,
+    }));
+    const {rowIndex, matchCount} = findHeaderRow(rows, format);
+    const columnCount = rows[rowIndex]?.cells.length ?? 0;
+    const widerRows = rows
+      .slice(rowIndex)
+      .filter(({cells}) => cells.length > columnCount);
+    return matchCount > 0 ? matchCount - widerRows.length / rows.length : 0;
   };
   return [...new Set([parseSample().meta.delimiter, ...DELIMITERS])]
-    .map(delimiter => ({delimiter, matchCount: countMatches(delimiter)}))
-    .reduce((best, next) => (next.matchCount > best.matchCount ? next : best))
-    .delimiter;
+    .map(delimiter => ({delimiter, score: scoreDelimiter(delimiter)}))
+    .reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
 }
 
 function parseRows(text: string, delimiter: string): SheetRow[] {
