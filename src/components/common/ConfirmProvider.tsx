@@ -1,11 +1,11 @@
 import {
   createContext,
   useCallback,
-  useContext,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
+import {useRequiredContext} from '../../context/useRequiredContext';
 import {ConfirmDialog, type ConfirmOptions} from './ConfirmDialog';
 
 /** Resolves to true after the user confirmed and options.onConfirm succeeded. */
@@ -44,9 +44,5 @@ export function ConfirmProvider({
 
 /** iOS cannot present sibling modals: inside an open Dialog, render ConfirmDialog as its child instead. */
 export function useConfirm(): RequestConfirmation {
-  const requestConfirmation = useContext(ConfirmContext);
-  if (!requestConfirmation) {
-    throw new Error('useConfirm requires a ConfirmProvider ancestor');
-  }
-  return requestConfirmation;
+  return useRequiredContext(ConfirmContext, 'ConfirmProvider');
 }

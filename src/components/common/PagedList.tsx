@@ -1,23 +1,13 @@
-import type {Page} from '@lendcrate/domain';
-import {useMemo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View, type FlatListProps} from 'react-native';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import type {PagedQuery} from '../../hooks/usePagedQuery';
 import {spacing} from '../../theme';
 import {InlineError} from './InlineError';
 import {LoadingIndicator} from './LoadingIndicator';
-import {QueryFallback, type QueryStatus} from './QueryFallback';
+import {QueryFallback} from './QueryFallback';
 import {useContentStyle, type ContentLayout} from './useContentStyle';
 import {useRefreshControl} from './useRefreshControl';
-
-/** The members of a useInfiniteQuery result that PagedList reads. */
-export interface PagedQuery<Row> extends QueryStatus {
-  data: {pages: Page<Row>[]} | undefined;
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
-  isRefetchError: boolean;
-  fetchNextPage: () => unknown;
-}
 
 interface PagedListProps<Row>
   extends
@@ -50,19 +40,11 @@ export function PagedList<Row extends {id: string}>({
   const refreshControl = useRefreshControl(() =>
     Promise.all([query.refetch(), onRefresh?.()]),
   );
-  const rows = useMemo(
-    () => query.data?.pages.flatMap(page => page.data),
-    [query.data],
-  );
   const hasRefetchError = isOnline && query.isRefetchError;
 
   function handleEndReached(): void {
-    if (
-      query.hasNextPage &&
-      !query.isFetchingNextPage &&
-      !query.isFetchNextPageError
-    ) {
-      query.fetchNextPage();
+    if (!query.isFetchNextPageError) {
+      query.loadMore();
     }
   }
 
@@ -77,7 +59,7 @@ export function PagedList<Row extends {id: string}>({
 
   return (
     <FlatList
-      data={rows}
+      data={query.rows}
       keyExtractor={row => row.id}
       renderItem={({item, index}) => renderRow(item, index)}
       keyboardShouldPersistTaps="handled"
@@ -97,7 +79,7 @@ export function PagedList<Row extends {id: string}>({
           </View>
         ) : null
       }
-      ListEmptyComponent={rows ? empty : <QueryFallback query={query} />}
+      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} />}
       ListFooterComponent={renderFooter()}
       contentContainerStyle={[contentStyle, styles.rows, contentContainerStyle]}
       {...listProps}

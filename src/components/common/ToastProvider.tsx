@@ -1,7 +1,6 @@
 import {
   createContext,
   useCallback,
-  useContext,
   useEffect,
   useState,
   type ReactElement,
@@ -9,6 +8,7 @@ import {
 } from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useRequiredContext} from '../../context/useRequiredContext';
 import {
   createThemedStyles,
   layoutStyles,
@@ -75,11 +75,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
 }
 
 export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
-  if (!showToast) {
-    throw new Error('useToast requires a ToastProvider ancestor');
-  }
-  return showToast;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 const useStyles = createThemedStyles(colors => ({
