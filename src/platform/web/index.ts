@@ -1,0 +1,31 @@
+import {createLazyChart} from '../createLazyChart';
+import {getDeviceLocale} from '../getDeviceLocale';
+import type {PlatformAdapters} from '../types';
+import {ActivityMonitor} from './ActivityMonitor';
+import {CheckoutView} from './CheckoutView';
+import {CodeScanner} from './CodeScanner';
+import {documentPicker, imagePicker} from './filePickers';
+import {fileSharer} from './fileSharer';
+import {createIncomingLinks} from './incomingLinks';
+import {linkSharer} from './linkSharer';
+import {reminderScheduler} from './reminderScheduler';
+import {tokenStore} from './tokenStore';
+
+export const webAdapters: PlatformAdapters = {
+  fixedServerUrl: location.origin,
+  tokenStore,
+  CodeScanner,
+  imagePicker,
+  documentPicker,
+  fileSharer,
+  CheckoutView,
+  reminderScheduler,
+  Chart: createLazyChart(() => import('./Chart')),
+  clipboard: {copyText: async text => navigator.clipboard.writeText(text)},
+  linkSharer,
+  incomingLinks: createIncomingLinks(),
+  ActivityMonitor,
+  getDeviceLocale,
+  openExternalUrl: async url => location.assign(url),
+  openAppSettings: null,
+};
