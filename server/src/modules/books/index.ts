@@ -1,3 +1,4 @@
 import type {ServerModule} from '../../core/serverModule';
+import {bookRoutes} from './routes';
 
-export const booksModule: ServerModule = {};
+export const booksModule: ServerModule = {routes: bookRoutes};

@@ -1,3 +1,8 @@
 import type {ServerModule} from '../../core/serverModule';
+import {uploadRoutes} from './routes';
+import {deleteUnreferencedUploads} from './service';
 
-export const uploadsModule: ServerModule = {};
+export const uploadsModule: ServerModule = {
+  routes: uploadRoutes,
+  scheduledJobs: [deleteUnreferencedUploads],
+};
