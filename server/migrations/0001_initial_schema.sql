@@ -53,6 +53,16 @@ CREATE TABLE "books" (
 	"publisher" text
 );
 --> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text,
+	"deleted_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "folders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -164,6 +174,15 @@ CREATE TABLE "likes" (
 	CONSTRAINT "likes_user_id_item_id_pk" PRIMARY KEY("user_id","item_id")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reservation_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"upload_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -207,6 +226,18 @@ CREATE TABLE "reservations" (
 	CONSTRAINT "reservations_positive_extent" CHECK (qty > 0 and start_at < end_at)
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"rating" integer,
+	"text" text,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_rating_range" CHECK (rating between 1 and 5)
+);
+--> statement-breakpoint
 CREATE TABLE "support_tickets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"author_id" uuid NOT NULL,
@@ -241,6 +272,8 @@ CREATE TABLE "waitlist_entries" (
 );
 --> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -255,10 +288,14 @@ ALTER TABLE "items" ADD CONSTRAINT "items_owner_group_id_groups_id_fk" FOREIGN K
 ALTER TABLE "items" ADD CONSTRAINT "items_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_borrower_user_id_users_id_fk" FOREIGN KEY ("borrower_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_borrower_membership_id_memberships_id_fk" FOREIGN KEY ("borrower_membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_borrower_membership_id_memberships_id_fk" FOREIGN KEY ("borrower_membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
@@ -267,6 +304,8 @@ CREATE INDEX "session_tokens_expiry" ON "session_tokens" USING btree ("expires_a
 CREATE INDEX "sessions_actor" ON "sessions" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email","created_at");--> statement-breakpoint
+CREATE INDEX "comments_group_item" ON "comments" USING btree ("group_id","item_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_author" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "folders_sibling_name" ON "folders" USING btree ("group_id",coalesce(parent_id, group_id),"normalized_name");--> statement-breakpoint
 CREATE INDEX "folders_parent" ON "folders" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "invitations_group" ON "invitations" USING btree ("group_id","expires_at");--> statement-breakpoint
@@ -287,6 +326,7 @@ CREATE INDEX "items_archived" ON "items" USING btree ("owner_group_id","archived
 CREATE INDEX "items_priced" ON "items" USING btree ("owner_group_id") WHERE price is not null;--> statement-breakpoint
 CREATE INDEX "items_photo" ON "items" USING btree ("photo_upload_id") WHERE photo_upload_id is not null;--> statement-breakpoint
 CREATE INDEX "likes_newest" ON "likes" USING btree ("user_id","created_at","item_id");--> statement-breakpoint
+CREATE INDEX "messages_thread" ON "messages" USING btree ("reservation_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_group" ON "notices" USING btree ("group_id","pinned","created_at","id");--> statement-breakpoint
 CREATE INDEX "reservations_open" ON "reservations" USING btree ("item_id","end_at") WHERE status in ('pending_payment', 'reserved', 'on_loan', 'overdue', 'returned_pending');--> statement-breakpoint
 CREATE INDEX "reservations_started" ON "reservations" USING btree ("item_id","grace_start_at") WHERE status in ('pending_payment', 'reserved', 'on_loan', 'overdue', 'returned_pending');--> statement-breakpoint
@@ -299,6 +339,8 @@ CREATE INDEX "reservations_owner_group_status" ON "reservations" USING btree ("o
 CREATE INDEX "reservations_expiry" ON "reservations" USING btree ("status","end_at") WHERE status in ('reserved', 'on_loan');--> statement-breakpoint
 CREATE INDEX "reservations_payment_deadline" ON "reservations" USING btree ("payment_deadline") WHERE status = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "reservations_batch" ON "reservations" USING btree ("batch_id") WHERE batch_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_author_item" ON "reviews" USING btree ("author_id","item_id");--> statement-breakpoint
+CREATE INDEX "reviews_group_item" ON "reviews" USING btree ("group_id","item_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "support_tickets_author" ON "support_tickets" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "uploads_unreferenced" ON "uploads" USING btree ("released_at") WHERE reference_count = 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "waitlist_entries_request" ON "waitlist_entries" USING btree ("borrower_id","item_id","start_at","end_at");--> statement-breakpoint

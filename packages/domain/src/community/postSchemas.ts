@@ -4,8 +4,8 @@ import {idSchema, instantSchema} from '../common/fieldSchemas';
 /** The fields that comments, reviews and messages share. */
 export const postSchema = z.object({
   id: idSchema,
-  /** The user's name or the card's label; null for a deleted account. */
-  authorName: z.string().nullable(),
+  /** The user's name or the card's label; empty for a deleted account. */
+  authorName: z.string(),
   /** Whether the caller is the author. */
   isOwn: z.boolean(),
   createdAt: instantSchema,
