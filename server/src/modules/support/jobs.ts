@@ -1,5 +1,5 @@
 import type {QueuedJob} from '../../jobs/queuedJob';
-import {findImageContent} from '../uploads/service';
+import {findImageContent, STORED_IMAGE_TYPE} from '../uploads/service';
 import {selectTicketDetails, type TicketDetails} from './queries';
 
 /** Names are quoted as JSON, so that one cannot imitate another line of the summary. */
@@ -37,8 +37,8 @@ export const mailSupportTicketJob: QueuedJob<{ticketId: string}> = {
         ? [
             {
               filename: 'screenshot.jpg',
-              content: screenshot.toString('base64'),
-              encoding: 'base64',
+              content: screenshot,
+              contentType: STORED_IMAGE_TYPE,
             },
           ]
         : [],

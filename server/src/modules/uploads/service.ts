@@ -17,6 +17,7 @@ import {
   parseUploadToken,
 } from './urls';
 
+export {STORED_IMAGE_TYPE} from './imageProcessing';
 export {buildPhotoUrl, buildSignedUrl, buildThumbnailUrl} from './urls';
 
 const UNREFERENCED_RETENTION_MS = DAY_MS;
