@@ -1,0 +1,62 @@
+import type {
+  LendInput,
+  LoanSummary,
+  Reservation,
+  ReservationView,
+  ScannedReturn,
+} from '@lendcrate/domain';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {
+  fetchGroupLoans,
+  fetchGroupLoanSummary,
+  lendItem,
+  returnScannedItem,
+} from '../services/groupLoansApi';
+import {useApiMutation, type ApiMutation} from './useApiMutation';
+import {usePagedQuery, type PagedQuery} from './usePagedQuery';
+import {
+  LOAN_REFETCH_INTERVAL_MS,
+  loanQueryKeys,
+  reservationListsQueryKey,
+  useReservationMutation,
+} from './useReservations';
+
+export function useGroupLoans(
+  groupId: string,
+  view: ReservationView,
+): PagedQuery<Reservation> {
+  return usePagedQuery({
+    queryKey: [...reservationListsQueryKey, groupId, view],
+    fetchPage: (cursor, signal) =>
+      fetchGroupLoans(groupId, {view, cursor}, signal),
+    staleTime: 0,
+    refetchInterval: view !== 'history' && LOAN_REFETCH_INTERVAL_MS,
+  });
+}
+
+export function useGroupLoanSummary(
+  groupId: string,
+): UseQueryResult<LoanSummary> {
+  return useQuery({
+    queryKey: ['reservations', 'summary', groupId],
+    queryFn: ({signal}) => fetchGroupLoanSummary(groupId, signal),
+    staleTime: 0,
+    refetchInterval: LOAN_REFETCH_INTERVAL_MS,
+  });
+}
+
+export function useLendItem(
+  groupId: string,
+): ApiMutation<Reservation, LendInput> {
+  return useReservationMutation(input => lendItem(groupId, input));
+}
+
+/** The variable is an item's qrCode or an ISBN. */
+export function useScannedReturn(
+  groupId: string,
+): ApiMutation<ScannedReturn, string> {
+  return useApiMutation({
+    mutationFn: (code: string) => returnScannedItem(groupId, code),
+    invalidates: loanQueryKeys,
+  });
+}

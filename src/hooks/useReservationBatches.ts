@@ -1,0 +1,59 @@
+import type {
+  Reservation,
+  ReservationBatch,
+  ReservationBatchInput,
+} from '@lendcrate/domain';
+import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {
+  applyBatchTransition,
+  checkReservationBatch,
+  createReservationBatch,
+  fetchReservationBatch,
+  type BatchTransition,
+} from '../services/reservationBatchesApi';
+import {useApiMutation, type ApiMutation} from './useApiMutation';
+import {loanQueryKeys, uncachedQueryOptions} from './useReservations';
+
+export function useBatchReservations(
+  batchId: string,
+): UseQueryResult<Reservation[]> {
+  return useQuery({
+    queryKey: ['reservations', 'batch', batchId],
+    queryFn: ({signal}) => fetchReservationBatch(batchId, signal),
+    select: batch => batch.reservations,
+    staleTime: 0,
+  });
+}
+
+/** Disabled while input is null. The query's error is the refusal. */
+export function useBatchCheck(
+  input: ReservationBatchInput | null,
+): UseQueryResult<null> {
+  return useQuery({
+    queryKey: ['reservations', 'batchCheck', input],
+    queryFn: input
+      ? ({signal}) => checkReservationBatch(input, signal).then(() => null)
+      : skipToken,
+    ...uncachedQueryOptions,
+  });
+}
+
+export function useCreateReservationBatch(): ApiMutation<
+  ReservationBatch,
+  ReservationBatchInput
+> {
+  return useApiMutation({
+    mutationFn: createReservationBatch,
+    invalidates: loanQueryKeys,
+  });
+}
+
+export function useBatchTransition(
+  batchId: string,
+): ApiMutation<ReservationBatch, BatchTransition> {
+  return useApiMutation({
+    mutationFn: (transition: BatchTransition) =>
+      applyBatchTransition(batchId, transition),
+    invalidates: loanQueryKeys,
+  });
+}
