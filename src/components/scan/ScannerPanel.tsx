@@ -1,8 +1,78 @@
+import {parseScannedCode} from '@lendcrate/domain';
+import {useIsFocused} from '@react-navigation/native';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import type {CodeKind, ScannerStatus} from '../../platform/types';
+import {layoutStyles, useIsWideLayout} from '../../theme';
+import {ScanDeduplicator} from '../../utils/ScanDeduplicator';
+import {CameraFallback} from './CameraFallback';
+import {CameraPreview} from './CameraPreview';
+import {TypedCodeField} from './TypedCodeField';
+
 interface ScannerPanelProps {
-  onCode: (text: string) => void;
-  kind: 'qr' | 'isbn' | 'all';
+  /** Called once per code. Returning or resolving to false keeps typed text for correction. */
+  onCode: (text: string) => unknown;
+  kind: CodeKind;
+  /** Rendered between the camera and the field, for the result of a scan. */
+  children?: ReactNode;
 }
 
-export function ScannerPanel(_props: ScannerPanelProps): null {
-  return null;
+export function ScannerPanel({
+  onCode,
+  kind,
+  children,
+}: ScannerPanelProps): ReactElement {
+  const isFocused = useIsFocused();
+  const isWideLayout = useIsWideLayout();
+  const [status, setStatus] = useState<ScannerStatus>({state: 'starting'});
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [deduplicator] = useState(() => new ScanDeduplicator());
+  const hasFailed = status.state === 'denied' || status.state === 'unavailable';
+
+  function handleDetection(text: string): void {
+    if (
+      deduplicator.recordDetection(text, Date.now()) &&
+      parseScannedCode(text).kind !== 'productBarcode'
+    ) {
+      onCode(text);
+    }
+  }
+
+  function handleStatusChange(nextStatus: ScannerStatus): void {
+    if (nextStatus.state === 'ready') {
+      deduplicator.recordCameraStart(Date.now());
+    }
+    setStatus(nextStatus);
+  }
+
+  function restartCamera(): void {
+    setStatus({state: 'starting'});
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return (
+    <View style={layoutStyles.column}>
+      <CameraPreview
+        key={attemptCount}
+        kind={kind}
+        status={status}
+        isActive={isFocused}
+        isHidden={hasFailed}
+        onCode={handleDetection}
+        onStatusChange={handleStatusChange}
+      />
+      {hasFailed && (
+        <CameraFallback
+          isDenied={status.state === 'denied'}
+          onRetry={restartCamera}
+        />
+      )}
+      {children}
+      <TypedCodeField
+        kind={kind}
+        shouldFocus={hasFailed && isFocused && isWideLayout}
+        onSubmit={onCode}
+      />
+    </View>
+  );
 }

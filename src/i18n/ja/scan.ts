@@ -1,10 +1,85 @@
-import type {scan as en} from '../en/scan';
-
-export const scan: typeof en = {
-  titles: {
-    Scan: 'スキャン',
-    ItemCode: 'アイテム',
-    CardSignIn: '会員カード',
+export const scan = {
+  titles: {Scan: 'スキャン', ItemCode: 'アイテム', CardSignIn: '会員カード'},
+  instructions: {
+    card: '会員カードのQRコードをスキャンしてください。',
+    any: 'アイテムのQRコード、本のバーコード、会員カード、招待をスキャンできます。',
+    cardSession:
+      '借りる・返すアイテム、または次の人のカードをスキャンしてください。',
+  },
+  camera: {
+    starting: 'カメラを起動中',
+    viewfinder: 'カメラの映像',
+    torchOn: 'ライトをつける',
+    torchOff: 'ライトを消す',
+    useFront: '前面カメラを使う',
+    useBack: '背面カメラを使う',
+    openSettings: '設定を開く',
+    retry: 'カメラを再試行',
+    denied: {
+      title: 'カメラが許可されていません',
+      phone:
+        'コードの読み取りにはカメラが必要です。設定で許可するか、下にコードを入力してください。',
+      browser:
+        'コードの読み取りにはカメラが必要です。ブラウザのサイト設定で許可するか、下にコードを入力してください。',
+    },
+    unavailable: {
+      title: 'カメラを使えません',
+      phone:
+        '他のアプリがカメラを使っている可能性があります。下にコードを入力できます。',
+      browser:
+        'スキャンには、使用中でないカメラと安全な（https）アドレスが必要です。下にコードを入力できます。',
+    },
+  },
+  typedCode: {
+    label: 'コードを入力',
+    hint: 'QRコードの下に印刷されています。USBスキャナーも使えます。',
+    submit: 'コードを使う',
+  },
+  typedIsbn: {
+    label: 'バーコードの番号を入力',
+    hint: '10桁または13桁のISBNです。USBスキャナーも使えます。',
+    submit: '番号を使う',
+  },
+  checking: 'コードを確認中',
+  refusals: {
+    unknown: 'Lendcrateのコードではないため、開きませんでした。',
+    productBarcode:
+      '本のISBNではありません。978または979で始まるバーコードを使ってください。',
+    signInRequired:
+      '先に会員カードをスキャンするかログインしてから、本をスキャンしてください。',
+    groupRequired:
+      '本のバーコードはグループ内で使えます。アイテムのQRコードをスキャンしてください。',
+    bookNotFound: 'ISBN {{isbn}} の本はこのグループにありません。',
+    alreadySignedIn:
+      'このカードでログイン済みです。アイテムをスキャンしてください。',
+    invalidToken:
+      'このコードのカードはありません。コードを確認してください。招待コードの場合は、先にメールアドレスでログインしてください。',
+    serverRequired:
+      'サーバーのアドレスが未設定です。QRコードをスキャンするか、戻ってアドレスを入力してください。',
+    otherServer:
+      'このカードは {{serverUrl}} 用です。この端末は別のサーバーを使っています。',
+  },
+  addBook: 'この本を追加',
+  switchToCard: {
+    title: 'このカードに切り替えますか？',
+    message:
+      '{{name}}さんとしてログイン中です。カードを使うと、この端末ではログアウトします。',
+    confirm: 'カードに切り替える',
+  },
+  useServer: {
+    title: 'このサーバーに接続しますか？',
+    message:
+      'このコードは {{serverUrl}} 用です。自分のグループのアドレスだと確認できる場合にだけ接続してください。',
+    confirm: '接続',
+  },
+  cardFailed: 'ログインできませんでした',
+  scanAnotherCard: '別のカードをスキャン',
+  pickedUp: '「{{name}}」を受け取りました',
+  itemNotFound: {
+    title: 'このアイテムは開けません',
+    message:
+      'コードを確認してください。削除されたか、グループのメンバー専用のアイテムの可能性があります。',
+    action: '別のコードをスキャン',
   },
   errors: {},
   fieldErrors: {},

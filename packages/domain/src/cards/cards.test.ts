@@ -6,7 +6,8 @@ import {
   buildItemUrl,
   formatCode,
 } from './links';
-import {parseScannedCode, parseToken} from './scannedCodes';
+import {parseScannedCode} from './scannedCodes';
+import {typedInvitationSchema} from './schemas';
 
 const ITEM_CODE = '7K2M9QX401';
 const TOKEN = 'ABCD2345EFGH6789';
@@ -69,11 +70,14 @@ describe('parseScannedCode', () => {
   });
 });
 
-test('parseToken refuses a link of another kind', () => {
-  const cardUrl = buildCardUrl('https://example.org', TOKEN);
-  expect(parseToken(cardUrl, 'card')).toBe(TOKEN);
-  expect(parseToken(TOKEN, 'invitation')).toBe(TOKEN);
-  expect(parseToken(cardUrl, 'invitation')).toBeNull();
+test('typedInvitationSchema accepts an invitation link or code and refuses a card link', () => {
+  expect(
+    [
+      buildInvitationUrl('https://example.org', TOKEN),
+      formatCode(TOKEN),
+      buildCardUrl('https://example.org', TOKEN),
+    ].map(token => typedInvitationSchema.safeParse({token}).data?.token),
+  ).toEqual([TOKEN, TOKEN, undefined]);
 });
 
 test('formatCode groups item codes by 5 and tokens by 4', () => {
@@ -82,10 +86,20 @@ test('formatCode groups item codes by 5 and tokens by 4', () => {
 });
 
 test.each([
-  [0, 120_000],
-  [119_000, 1000],
-  [120_000, 0],
-  [-3_600_000, 0],
-])('getRemainingIdleMs after %i ms is %i', (elapsedMs, expectedMs) => {
-  expect(getRemainingIdleMs(1e12, 1e12 + elapsedMs)).toBe(expectedMs);
-});
+  [0, false, 120_000],
+  [119_000, false, 1000],
+  [120_000, false, 0],
+  [-3_600_000, false, 0],
+  [900_000, true, 120_000],
+  [1_020_000, true, 0],
+])(
+  'getRemainingIdleMs after %i ms with isInCheckout %s is %i',
+  (elapsedMs, isInCheckout, expectedMs) => {
+    expect(
+      getRemainingIdleMs(
+        {lastActivityMs: 1e12, isInCheckout},
+        1e12 + elapsedMs,
+      ),
+    ).toBe(expectedMs);
+  },
+);

@@ -63,14 +63,3 @@ export function parseScannedCode(input: string): ScannedCode {
     parseAppCode('token', text, null) ?? {kind: 'unknown'}
   );
 }
-
-/** Returns the token in a typed code or in a link of expectedKind, otherwise null. */
-export function parseToken(
-  input: string,
-  expectedKind: 'card' | 'invitation',
-): string | null {
-  const scanned = parseScannedCode(input);
-  return scanned.kind === expectedKind || scanned.kind === 'token'
-    ? scanned.code
-    : null;
-}

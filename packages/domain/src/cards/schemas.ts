@@ -6,6 +6,7 @@ import {
   localeSchema,
 } from '../common/fieldSchemas';
 import {DEFAULT_LOCALE} from '../common/locales';
+import {parseScannedCode} from './scannedCodes';
 import {
   countCells,
   LABEL_STOCKS,
@@ -33,6 +34,22 @@ export type Card = z.output<typeof cardSchema>;
 
 export const cardSignInSchema = z.object({cardToken: codeSchema});
 
+/** Accepts an invitation's link or its code, and outputs the token. */
+export const typedInvitationSchema = z.object({
+  token: createTextSchema(1, 500).transform((text, context) => {
+    const scanned = parseScannedCode(text);
+    if (scanned.kind === 'invitation' || scanned.kind === 'token') {
+      return scanned.code;
+    }
+    context.addIssue({
+      code: 'custom',
+      message: 'token must be an invitation link or a 16-character code',
+      params: {code: 'invalid_invitation_format'},
+    });
+    return z.NEVER;
+  }),
+});
+
 const sheetOptionsSchema = z.object({
   paperSize: z.enum(PAPER_SIZES).default('a4'),
   locale: localeSchema.default(DEFAULT_LOCALE),
@@ -47,6 +64,8 @@ export const labelSheetRequestSchema = sheetOptionsSchema
     copyCount: z.int().min(1).max(MAX_LABEL_COPIES).default(1),
     /** The first unused label of the first sheet, counted in row-major order from 1. */
     startPosition: z.int().min(1).default(1),
+    /** Selects one document, from 1, of a selection that exceeds MAX_LABELS_PER_DOCUMENT. */
+    partNumber: z.int32().min(1).optional(),
   })
   .superRefine((request, context) => {
     const maximum = countCells(LABEL_STOCKS[request.paperSize]);
