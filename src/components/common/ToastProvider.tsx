@@ -16,15 +16,23 @@ import {
   sizes,
   spacing,
 } from '../../theme';
+import type {ButtonProps} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 const DURATIONS_MS = {success: 4000, error: 8000};
 /** Clears the tab bar and page footers. */
 const BOTTOM_OFFSET = 84;
 
 type ToastKind = keyof typeof DURATIONS_MS;
-type ShowToast = (message: string, kind?: ToastKind) => void;
+type ToastAction = Pick<ButtonProps, 'title' | 'onPress'>;
+/** action is a shortcut: the toast times out, so a screen must offer the same action. */
+type ShowToast = (
+  message: string,
+  kind?: ToastKind,
+  action?: ToastAction,
+) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -35,10 +43,13 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
     null,
   );
 
-  const showToast = useCallback<ShowToast>((message, kind = 'success') => {
-    setToast({message, kind});
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+  const showToast = useCallback<ShowToast>(
+    (message, kind = 'success', action) => {
+      setToast({message, kind, action});
+      AccessibilityInfo.announceForAccessibility(message);
+    },
+    [],
+  );
 
   useEffect(() => {
     if (!toast) {
@@ -58,15 +69,27 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
         role="status"
         style={[styles.region, {bottom: BOTTOM_OFFSET + insets.bottom}]}>
         {toast && (
-          <View style={styles.toast}>
+          <View style={[styles.toast, !toast.action && styles.passive]}>
             <Icon
               name={toast.kind === 'error' ? 'error-outline' : 'check-circle'}
               size={20}
               color="onToast"
             />
-            <Text color="onToast" style={layoutStyles.shrink}>
+            <Text color="onToast" style={layoutStyles.fill}>
               {toast.message}
             </Text>
+            {toast.action && (
+              <Touchable
+                onPress={() => {
+                  setToast(null);
+                  toast.action?.onPress();
+                }}
+                style={styles.action}>
+                <Text color="onToast" bold style={styles.actionTitle}>
+                  {toast.action.title}
+                </Text>
+              </Touchable>
+            )}
           </View>
         )}
       </View>
@@ -84,8 +107,15 @@ const useStyles = createThemedStyles(colors => ({
     left: spacing.lg,
     right: spacing.lg,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
+  passive: {pointerEvents: 'none'},
+  action: {
+    justifyContent: 'center',
+    maxWidth: '45%',
+    marginVertical: -spacing.md,
+  },
+  actionTitle: {textDecorationLine: 'underline'},
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,13 +2,18 @@ import type {ReactElement} from 'react';
 import {
   Pressable,
   StyleSheet,
+  type NativeSyntheticEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import {opacities, sizes} from '../../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress'
+> {
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -17,15 +22,26 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const {role = 'button', disabled, onPress} = pressableProps;
+
+  // In a browser, Pressable handles Space for the button role only.
+  function handleKeyDown(event: NativeSyntheticEvent<{key: string}>): void {
+    if (event.nativeEvent.key === ' ' && !disabled) {
+      event.preventDefault();
+      onPress?.();
+    }
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(role !== 'button' && {onKeyDown: handleKeyDown})}
       {...pressableProps}
       style={({pressed}) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        disabled && styles.disabled,
       ]}
     />
   );

@@ -21,6 +21,12 @@ export const common = {
   notCachedTitle: 'No connection',
   notCachedMessage:
     'This isn’t saved on your device yet. It will load when you’re connected again.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
   calendar: {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',

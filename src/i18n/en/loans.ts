@@ -82,6 +82,10 @@ export const loans = {
       '{{itemName}} goes back on loan to {{borrowerName}}, who will be told.',
     confirm: 'Reject return',
   },
+  conflicts: {
+    title: 'This affects existing reservations',
+    message: 'The borrowers will be told. Nothing is cancelled automatically.',
+  },
   calendar: {
     title: 'Availability',
     unitsLeft: '{{qty}} left',
@@ -156,17 +160,16 @@ export const loans = {
     emptyHistoryMessage: 'What you return or cancel is listed here.',
   },
   detail: {
-    period: 'When',
     borrower: 'Borrower',
     group: 'Group',
-    fee: 'Fee',
+    createdAt: 'Requested',
     pickedUpAt: 'Picked up',
     returnedAt: 'Handed back',
     viewItem: 'View item',
     returnWithReport: 'Return and report a problem',
   },
   extend: {
-    current: 'Now: {{period}}',
+    newEnd: 'Keep it until',
     limit: 'It can be kept until {{end}} at the latest.',
     submit: 'Extend to {{end}}',
     unavailableTitle: 'This can’t be extended',
@@ -181,6 +184,7 @@ export const loans = {
     reserveOtherDates: 'Reserve other dates',
   },
   condition: {
+    title: 'Problem report',
     intro: 'Tell the admins about damage or missing parts.',
     note: 'What’s wrong?',
     submit: 'Send report',
@@ -190,6 +194,7 @@ export const loans = {
     viewPhotos: 'See the report in Messages',
     closedTitle: 'A report can’t be added now',
     closedMessage: 'You can still write to the admins about this loan.',
+    blockAnyway: 'Block anyway',
     repairHint:
       'Nobody can reserve it for {{dayCount}} days. You can change the dates when you edit the item.',
     blocked: '{{itemName}} is blocked for {{dayCount}} days.',
@@ -203,6 +208,7 @@ export const loans = {
     itemLimit: 'You can reserve up to {{maxCount}} items at once.',
     submit_one: 'Reserve {{count}} item',
     submit_other: 'Reserve {{count}} items',
+    otherItems: 'Reserved with it',
     together: '{{itemCount}} items reserved together',
     actions: {pickup: 'Pick up all', return: 'Return all'},
     results: {

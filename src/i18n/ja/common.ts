@@ -23,6 +23,12 @@ export const common: typeof en = {
   notCachedTitle: '接続がありません',
   notCachedMessage:
     'この内容はまだ端末に保存されていません。接続が戻ると読み込まれます。',
+  discard: {
+    title: '変更を破棄しますか？',
+    message: '入力した内容はまだ保存されていません。',
+    confirm: '破棄',
+    keep: '編集を続ける',
+  },
   calendar: {
     previousMonth: '前の月',
     nextMonth: '次の月',

@@ -85,6 +85,11 @@ export const loans: typeof en = {
       '「{{itemName}}」は貸出中に戻り、{{borrowerName}}さんに通知されます。',
     confirm: '返却を差し戻す',
   },
+  conflicts: {
+    title: '既存の予約に影響します',
+    message:
+      '予約者に通知されます。予約が自動でキャンセルされることはありません。',
+  },
   calendar: {
     title: '空き状況',
     unitsLeft: '残り{{qty}}',
@@ -157,17 +162,16 @@ export const loans: typeof en = {
     emptyHistoryMessage: '返却やキャンセルをすると、ここに表示されます。',
   },
   detail: {
-    period: '期間',
     borrower: '借りる人',
     group: 'グループ',
-    fee: '料金',
+    createdAt: '申し込み',
     pickedUpAt: '受け取り',
     returnedAt: '返却',
     viewItem: 'アイテムを見る',
     returnWithReport: '返却して問題を報告',
   },
   extend: {
-    current: '現在：{{period}}',
+    newEnd: '延長後の返却期限',
     limit: '最長で{{end}}まで延長できます。',
     submit: '{{end}}まで延長',
     unavailableTitle: '延長できません',
@@ -181,6 +185,7 @@ export const loans: typeof en = {
     reserveOtherDates: '別の日程で予約',
   },
   condition: {
+    title: '問題の報告',
     intro: '破損や部品の不足を管理者に知らせます。',
     note: 'どのような問題ですか？',
     submit: '報告を送信',
@@ -190,6 +195,7 @@ export const loans: typeof en = {
     viewPhotos: 'メッセージで報告を見る',
     closedTitle: '現在は報告を追加できません',
     closedMessage: 'この貸出について、メッセージで管理者に連絡できます。',
+    blockAnyway: 'それでも停止する',
     repairHint:
       '{{dayCount}}日間、予約できなくなります。期間はアイテムの編集画面で変更できます。',
     blocked: '「{{itemName}}」の予約を{{dayCount}}日間停止しました。',
@@ -203,6 +209,7 @@ export const loans: typeof en = {
     itemLimit: '一度に予約できるのは{{maxCount}}件までです。',
     submit_one: '{{count}}件を予約',
     submit_other: '{{count}}件を予約',
+    otherItems: '一緒に予約したもの',
     together: 'まとめて予約した{{itemCount}}件',
     actions: {pickup: 'すべて受け取る', return: 'すべて返却'},
     results: {
