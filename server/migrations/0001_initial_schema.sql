@@ -268,7 +268,8 @@ CREATE TABLE "waitlist_entries" (
 	"start_at" timestamp (3) with time zone NOT NULL,
 	"end_at" timestamp (3) with time zone NOT NULL,
 	"is_hourly" boolean NOT NULL,
-	"time_zone" text NOT NULL
+	"time_zone" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -345,4 +346,5 @@ CREATE INDEX "support_tickets_author" ON "support_tickets" USING btree ("author_
 CREATE INDEX "uploads_unreferenced" ON "uploads" USING btree ("released_at") WHERE reference_count = 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "waitlist_entries_request" ON "waitlist_entries" USING btree ("borrower_id","item_id","start_at","end_at");--> statement-breakpoint
 CREATE INDEX "waitlist_entries_item" ON "waitlist_entries" USING btree ("item_id");--> statement-breakpoint
-CREATE INDEX "waitlist_entries_group" ON "waitlist_entries" USING btree ("group_id");
+CREATE INDEX "waitlist_entries_group" ON "waitlist_entries" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "waitlist_entries_expiry" ON "waitlist_entries" USING btree ("expires_at");

@@ -125,7 +125,8 @@ export type ReservationBatchInput = z.output<
 
 /**
  * GET /reservations (own) and GET /groups/:id/loans (admins) → Page<Reservation>.
- * Open views sort by the next start or end, history by the latest closed, and no view by the latest created.
+ * Open views sort by the next start or end, and history by the latest closed.
+ * Without a view, own reservations are all listed, latest created first; group loans use `open`.
  */
 export const reservationListQuerySchema = pageQuerySchema.extend({
   view: z.enum(RESERVATION_VIEWS).optional(),

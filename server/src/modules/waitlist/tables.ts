@@ -29,6 +29,8 @@ export const waitlistEntries = pgTable(
     endAt: createInstantColumn().notNull(),
     isHourly: boolean().notNull(),
     timeZone: text().notNull(),
+    /** The end of the first day or slot, after which the period can no longer be reserved. */
+    expiresAt: createInstantColumn().notNull(),
   },
   table => [
     uniqueIndex('waitlist_entries_request').on(
@@ -39,6 +41,7 @@ export const waitlistEntries = pgTable(
     ),
     index('waitlist_entries_item').on(table.itemId),
     index('waitlist_entries_group').on(table.groupId),
+    index('waitlist_entries_expiry').on(table.expiresAt),
   ],
 );
 

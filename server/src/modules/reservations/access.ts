@@ -1,0 +1,122 @@
+import {
+  DomainError,
+  type ActionContext,
+  type LendingAccess,
+} from '@lendcrate/domain';
+import {
+  findMembership,
+  hasGroupPermission,
+  type Caller,
+} from '../../core/caller';
+import type {RateLimitName} from '../../http/rateLimits';
+import type {ScheduleRow} from './scheduleQueries';
+import type {ReservationRow} from './tables';
+
+export interface Borrower {
+  /** userId, or the membershipId of a card. */
+  id: string;
+  userId: string | null;
+  /** Null for a non-member. */
+  membershipId: string | null;
+  /** The group that the reservation belongs to. */
+  groupId: string;
+  name: string;
+}
+
+export function createBorrower(caller: Caller, groupId: string): Borrower {
+  return {
+    id: caller.actorId,
+    userId: caller.userId,
+    membershipId: findMembership(caller, groupId)?.id ?? null,
+    groupId,
+    name: caller.displayName,
+  };
+}
+
+/** The caller as a member of a group that lists the item, or else as a non-member. Throws 404 for neither. */
+export function identifyBorrower(
+  caller: Caller,
+  {item, groupNamesById}: ScheduleRow,
+  access: LendingAccess,
+): Borrower {
+  const groupId = (
+    access.groupId
+      ? [access.groupId]
+      : [item.ownerGroupId, ...Object.keys(groupNamesById)]
+  ).find(
+    candidateId =>
+      candidateId in groupNamesById &&
+      hasGroupPermission(caller, candidateId, 'borrow'),
+  );
+  if (groupId) {
+    return createBorrower(caller, groupId);
+  }
+  if (
+    caller.userId &&
+    item.allowNonMembers &&
+    !item.archivedAt &&
+    access.qrCode === item.qrCode
+  ) {
+    return createBorrower(caller, item.ownerGroupId);
+  }
+  throw new DomainError('not_found', `itemId ${item.id} was not found`);
+}
+
+export function getReservationAccess(
+  caller: Caller,
+  reservation: ReservationRow,
+): ActionContext['access'] {
+  return {
+    isOwn: reservation.borrowerId === caller.actorId,
+    isManager: hasGroupPermission(
+      caller,
+      [reservation.groupId, reservation.ownerGroupId],
+      'manageLoans',
+    ),
+    canEditItem: hasGroupPermission(
+      caller,
+      reservation.ownerGroupId,
+      'manageItems',
+    ),
+  };
+}
+
+export function canViewReservation(
+  caller: Caller,
+  reservation: ReservationRow,
+): boolean {
+  const {isOwn, isManager} = getReservationAccess(caller, reservation);
+  return isOwn || isManager;
+}
+
+/** Throws 404 unless the caller is the borrower or a manager. */
+export function requireReservationAccess(
+  caller: Caller,
+  reservation: ReservationRow,
+): void {
+  if (!canViewReservation(caller, reservation)) {
+    throw new DomainError(
+      'not_found',
+      `reservationId ${reservation.id} was not found`,
+    );
+  }
+}
+
+export function requireManager(
+  caller: Caller,
+  reservation: ReservationRow,
+): void {
+  if (!getReservationAccess(caller, reservation).isManager) {
+    throw new DomainError(
+      'forbidden',
+      `actorId ${caller.actorId} does not manage reservationId ${reservation.id}`,
+    );
+  }
+}
+
+/** Counts requests whose qrCode opens no item. */
+export function selectFailureLimit({
+  qrCode,
+}: LendingAccess): RateLimitName | undefined {
+  return qrCode === undefined ? undefined : 'typedCodeFailures';
+}

@@ -1,0 +1,46 @@
+import {
+  DAY_MS,
+  type LoanSummary,
+  type Page,
+  type Reservation,
+  type ReservationListQuery,
+} from '@lendcrate/domain';
+import type {Caller} from '../../core/caller';
+import type {ServiceContext} from '../../core/context';
+import {buildPage} from '../../database/pagination';
+import {requireReservationAccess} from './access';
+import {convertToReservation} from './converters';
+import {countLoans, getSortKey, listReservationPage} from './listQueries';
+import type {ReservationScope} from './queries';
+import {getReservationDetails} from './service';
+
+export async function getReservation(
+  context: ServiceContext,
+  caller: Caller,
+  reservationId: string,
+): Promise<Reservation> {
+  const details = await getReservationDetails(context, reservationId);
+  requireReservationAccess(caller, details.reservation);
+  return convertToReservation(context, caller, details);
+}
+
+export async function listReservations(
+  context: ServiceContext,
+  caller: Caller,
+  scope: ReservationScope,
+  query: ReservationListQuery,
+): Promise<Page<Reservation>> {
+  return buildPage(
+    await listReservationPage(context.db, scope, query),
+    query.limit,
+    ({reservation}) => [reservation[getSortKey(query)], reservation.id],
+    details => convertToReservation(context, caller, details),
+  );
+}
+
+export function getLoanSummary(
+  {db, clock}: ServiceContext,
+  scope: ReservationScope,
+): Promise<LoanSummary> {
+  return countLoans(db, scope, new Date(clock.now().getTime() + DAY_MS));
+}
