@@ -49,6 +49,7 @@ const icons: Icon[] = [
         ADAPTIVE_FOREGROUND,
       ],
       [`${drawable}/ic_notification.png`, 24 * scale, MARK_ONLY],
+      [`${drawable}/launch_mark.png`, 120 * scale, MARK_ONLY],
     ];
   }),
 ];

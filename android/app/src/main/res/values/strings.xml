@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Lendcrate</string>
+    <string name="app_name" translatable="false">Lendcrate</string>
 </resources>

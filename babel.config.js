@@ -1,0 +1,12 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+  env: {
+    // Jest runs CommonJS modules, where React.lazy cannot use a native import().
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
+};

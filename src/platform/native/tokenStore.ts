@@ -1,0 +1,22 @@
+import * as Keychain from 'react-native-keychain';
+import type {TokenStore} from '../types';
+
+const service = 'app.lendcrate.session';
+
+export const tokenStore: TokenStore = {
+  async loadTokens() {
+    const credentials = await Keychain.getGenericPassword({service});
+    return credentials ? JSON.parse(credentials.password) : null;
+  },
+  async saveTokens(tokens) {
+    await Keychain.setGenericPassword('tokens', JSON.stringify(tokens), {
+      service,
+      // Keeps the tokens out of backups that are restored to another device.
+      accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
+  },
+  async clearTokens() {
+    await Keychain.resetGenericPassword({service});
+  },
+  subscribeToChanges: () => () => {},
+};
