@@ -10,6 +10,7 @@ import {
 import {useColorScheme} from 'react-native';
 import {i18n} from '../i18n';
 import {savePreferences, type Preferences} from '../services/preferences';
+import {AppThemeProvider} from '../theme';
 import {usePlatform} from './PlatformContext';
 import {useRequiredContext} from './useRequiredContext';
 
@@ -66,7 +67,11 @@ export function AppearanceProvider({
     [preferences, colorScheme, locale],
   );
 
-  return <AppearanceContext value={value}>{children}</AppearanceContext>;
+  return (
+    <AppearanceContext value={value}>
+      <AppThemeProvider mode={colorScheme}>{children}</AppThemeProvider>
+    </AppearanceContext>
+  );
 }
 
 export function useAppearance(): AppearanceContextValue {

@@ -11,6 +11,7 @@ interface RouteDefinition<Name extends RouteName> {
   path: string;
   titleKey: ParseKeys;
   access: RouteAccess;
+  isHeaderless?: boolean;
   loadScreen: () => Promise<{default: ComponentType<ScreenProps<Name>>}>;
 }
 
@@ -18,12 +19,14 @@ export const routes: {[Name in RouteName]: RouteDefinition<Name>} = {
   Home: {
     path: 'groups/:groupId?',
     titleKey: 'groups.titles.Home',
+    isHeaderless: true,
     access: 'signedIn',
     loadScreen: () => import('../screens/groups/HomeScreen'),
   },
   SignIn: {
     path: 'sign-in',
     titleKey: 'auth.titles.SignIn',
+    isHeaderless: true,
     access: 'signedOut',
     loadScreen: () => import('../screens/auth/SignInScreen'),
   },
@@ -36,6 +39,7 @@ export const routes: {[Name in RouteName]: RouteDefinition<Name>} = {
   GroupPicker: {
     path: 'my-groups',
     titleKey: 'groups.titles.GroupPicker',
+    isHeaderless: true,
     access: 'signedIn',
     loadScreen: () => import('../screens/groups/GroupPickerScreen'),
   },
@@ -248,6 +252,12 @@ export const routes: {[Name in RouteName]: RouteDefinition<Name>} = {
     titleKey: 'notifications.titles.Notifications',
     access: 'signedIn',
     loadScreen: () => import('../screens/account/NotificationsScreen'),
+  },
+  Unsubscribe: {
+    path: 'unsubscribe',
+    titleKey: 'notifications.titles.Notifications',
+    access: 'public',
+    loadScreen: () => import('../screens/account/UnsubscribeScreen'),
   },
   UsageReport: {
     path: 'groups/:groupId/report',

@@ -22,14 +22,22 @@ export type RootStackParamList = {
     qrCode?: string;
     startDate?: string;
     endDate?: string;
+    startTime?: string;
+    endTime?: string;
     qty?: number;
   };
-  ReserveMany: {groupId: string; itemId?: string; repeatReservationId?: string};
-  MyLoans: undefined;
+  ReserveMany: {
+    groupId: string;
+    itemId?: string;
+    repeatReservationId?: string;
+    startDate?: string;
+    endDate?: string;
+  };
+  MyLoans: {tab?: string} | undefined;
   Reservation: {reservationId: string};
   Extend: {reservationId: string};
   ReturnCondition: {reservationId: string};
-  GroupLoans: {groupId: string};
+  GroupLoans: {groupId: string; tab?: string};
   LendToMember: {groupId: string};
   ScanReturns: {groupId: string};
   Notices: {groupId: string};
@@ -47,9 +55,10 @@ export type RootStackParamList = {
   ImportExport: {groupId: string};
   IsbnImport: {groupId: string};
   CardImport: {groupId: string};
-  Pay: {reservationId: string};
+  Pay: {reservationId: string; checkout?: 'completed' | 'cancelled'};
   Payments: {groupId: string};
   Notifications: undefined;
+  Unsubscribe: {token: string};
   UsageReport: {groupId: string};
   AuditLog: {groupId: string};
 };
@@ -67,4 +76,10 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList extends RootStackParamList {}
   }
+}
+
+/** A destination that is not on the stack yet. */
+export interface RouteTarget {
+  name: RouteName;
+  params?: object;
 }

@@ -1,7 +1,24 @@
 export const account = {
-  titles: {
-    Account: 'Account',
+  titles: {Account: 'Account'},
+  changeName: 'Change name',
+  settings: 'Settings',
+  appearance: 'Appearance',
+  appearances: {system: 'System', light: 'Light', dark: 'Dark'},
+  language: 'Language',
+  languageName: 'English',
+  leave: {
+    action: 'Leave',
+    label: 'Leave {{name}}',
+    title: 'Leave “{{name}}”?',
+    message:
+      'Reservations that you haven’t picked up are cancelled. You’ll need a new invitation to come back.',
+    confirm: 'Leave group',
   },
-  errors: {},
-  fieldErrors: {},
+  signOut: 'Sign out',
+  delete: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'You leave all your groups, and your name and email address are erased. Loan and payment records stay, without your name. This can’t be undone.',
+  },
 };

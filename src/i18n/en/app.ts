@@ -2,7 +2,7 @@ export const app = {
   name: 'Lendcrate',
   offline: 'Offline',
   offlineDetail: 'Showing saved data',
-  retry: 'Retry',
+  back: 'Back',
   goHome: 'Go to Home',
   screenFailed: {
     title: 'This screen could not be opened',

@@ -1,9 +1,26 @@
 import type {account as en} from '../en/account';
 
 export const account: typeof en = {
-  titles: {
-    Account: 'アカウント',
+  titles: {Account: 'アカウント'},
+  changeName: '名前を変更',
+  settings: '設定',
+  appearance: '外観',
+  appearances: {system: '自動', light: 'ライト', dark: 'ダーク'},
+  language: '言語',
+  languageName: '日本語',
+  leave: {
+    action: '退会',
+    label: '{{name}}を退会',
+    title: '「{{name}}」を退会しますか？',
+    message:
+      '受け取り前の予約はキャンセルされます。再び参加するには新しい招待が必要です。',
+    confirm: 'グループを退会',
   },
-  errors: {},
-  fieldErrors: {},
+  signOut: 'ログアウト',
+  delete: {
+    action: 'アカウントを削除',
+    title: 'アカウントを削除しますか？',
+    message:
+      'すべてのグループを退会し、名前とメールアドレスが消去されます。貸出と支払いの記録は匿名で残ります。この操作は取り消せません。',
+  },
 };

@@ -4,7 +4,7 @@ export const app: typeof en = {
   name: 'Lendcrate',
   offline: 'オフライン',
   offlineDetail: '保存済みのデータを表示しています',
-  retry: '再試行',
+  back: '戻る',
   goHome: 'ホームへ',
   screenFailed: {
     title: 'この画面を開けませんでした',

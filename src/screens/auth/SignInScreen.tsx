@@ -1,3 +1,102 @@
-export default function SignInScreen(): null {
-  return null;
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {Logo} from '../../components/app/Logo';
+import {OfflineBanner} from '../../components/app/OfflineBanner';
+import {CodeForm} from '../../components/auth/CodeForm';
+import {EmailForm} from '../../components/auth/EmailForm';
+import {ServerAddressForm} from '../../components/auth/ServerAddressForm';
+import {Button} from '../../components/common/Button';
+import {Callout} from '../../components/common/Callout';
+import {PageContainer} from '../../components/common/PageContainer';
+import {Text} from '../../components/common/Text';
+import {usePlatform} from '../../context/PlatformContext';
+import {useSession} from '../../context/SessionContext';
+import type {CodeRecipient} from '../../hooks/useAuth';
+import {getPendingRoute} from '../../navigation/pendingRoute';
+import type {ScreenProps} from '../../navigation/types';
+import {layoutStyles, sizes, spacing} from '../../theme';
+
+function getSignInReason(
+  wasRevoked: boolean,
+): 'JoinGroup' | 'ItemCode' | 'revoked' | null {
+  const pendingName = getPendingRoute()?.name;
+  if (pendingName === 'JoinGroup' || pendingName === 'ItemCode') {
+    return pendingName;
+  }
+  return wasRevoked ? 'revoked' : null;
 }
+
+export default function SignInScreen({
+  navigation,
+}: ScreenProps<'SignIn'>): ReactElement {
+  const {t} = useTranslation();
+  const {fixedServerUrl} = usePlatform();
+  const {serverUrl, wasRevoked} = useSession();
+  const [recipient, setRecipient] = useState<CodeRecipient>({email: ''});
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const reason = getSignInReason(wasRevoked);
+
+  function handleCodeSent(nextRecipient: CodeRecipient): void {
+    setRecipient(nextRecipient);
+    setIsCodeSent(true);
+  }
+
+  function renderForm(): ReactElement {
+    if (!serverUrl) {
+      return <ServerAddressForm />;
+    }
+    return isCodeSent ? (
+      <CodeForm recipient={recipient} onBack={() => setIsCodeSent(false)} />
+    ) : (
+      <EmailForm initialRecipient={recipient} onCodeSent={handleCodeSent} />
+    );
+  }
+
+  return (
+    <SafeAreaView edges={['top']} style={layoutStyles.fill}>
+      <OfflineBanner />
+      <PageContainer centered>
+        <View style={[layoutStyles.column, styles.content]}>
+          <View role="heading" aria-level={1}>
+            <Logo large />
+          </View>
+          <Text color="secondaryText" centered style={styles.tagline}>
+            {t('auth.tagline')}
+          </Text>
+          {reason && <Callout message={t(`auth.reasons.${reason}`)} />}
+          {renderForm()}
+          <Button
+            variant="outlined"
+            icon="qr-code-scanner"
+            title={t('auth.scanCard')}
+            onPress={() => navigation.navigate('Scan')}
+          />
+          {!fixedServerUrl && serverUrl ? (
+            <Button
+              variant="text"
+              compact
+              icon="dns"
+              title={t('common.labelledValue', {
+                label: t('auth.titles.ServerAddress'),
+                value: serverUrl,
+              })}
+              onPress={() => navigation.navigate('ServerAddress')}
+            />
+          ) : null}
+        </View>
+      </PageContainer>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    alignSelf: 'center',
+    paddingVertical: spacing.xl,
+  },
+  tagline: {marginBottom: spacing.sm},
+});

@@ -1,0 +1,16 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../common/EmptyState';
+
+export function ScreenFailure({onRetry}: {onRetry: () => void}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      tone="error"
+      icon="error-outline"
+      title={t('app.screenFailed.title')}
+      message={t('app.screenFailed.message')}
+      action={{title: t('common.retry'), onPress: onRetry}}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import {hasPermission} from '@lendcrate/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useGroup} from '../../hooks/useGroups';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {layoutStyles} from '../../theme';
+import {Pill} from '../common/Pill';
+import {MyLoansPill} from '../loans/MyLoansPill';
+
+/** groupId is undefined in the group picker. */
+export function HomeShortcuts({groupId}: {groupId?: string}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const group = useGroup(groupId);
+  return (
+    <View style={layoutStyles.wrappingRow}>
+      <Pill
+        icon="qr-code-scanner"
+        title={t('scan.titles.Scan')}
+        onPress={() => navigation.navigate('Scan', {groupId})}
+      />
+      <MyLoansPill />
+      {group && hasPermission(group.role, 'manageGroup') && (
+        <Pill
+          icon="tune"
+          title={t('groups.titles.Manage')}
+          onPress={() => navigation.navigate('Manage', {groupId: group.id})}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import {hasPermission} from '@lendcrate/domain';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../components/common/EmptyState';
+import {QueryFallback} from '../components/common/QueryFallback';
+import {useGroup, useGroups} from '../hooks/useGroups';
+import {openHome} from './navigationRef';
+
+export function AdminGuard({
+  groupId,
+  children,
+}: PropsWithChildren<{groupId: string}>): ReactNode {
+  const {t} = useTranslation();
+  const groupsQuery = useGroups();
+  const group = useGroup(groupId);
+
+  if (hasPermission(group?.role, 'manageGroup')) {
+    return children;
+  }
+  if (!groupsQuery.data || groupsQuery.isFetching) {
+    return <QueryFallback query={groupsQuery} />;
+  }
+  return (
+    <EmptyState
+      icon="lock"
+      title={t('app.adminOnly.title')}
+      message={t('app.adminOnly.message')}
+      action={{title: t('app.goHome'), onPress: () => openHome()}}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+import {OfflineBanner} from '../components/app/OfflineBanner';
+import {ScreenErrorBoundary} from '../components/app/ScreenErrorBoundary';
+import {ScreenStatusBar} from '../components/app/ScreenStatusBar';
+import {AccessGuard} from './AccessGuard';
+import {LazyScreen} from './LazyScreen';
+import {routes} from './routes';
+import type {RouteName, ScreenProps} from './types';
+
+/** Hosts every route. A headerless screen renders the offline banner itself. */
+export function RouteScreen(props: ScreenProps<RouteName>): ReactElement {
+  const {isHeaderless = false} = routes[props.route.name];
+  return (
+    <>
+      <ScreenStatusBar hasHeader={!isHeaderless} />
+      {!isHeaderless && <OfflineBanner />}
+      <ScreenErrorBoundary>
+        <AccessGuard route={props.route}>
+          <LazyScreen {...props} />
+        </AccessGuard>
+      </ScreenErrorBoundary>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import react from '@vitejs/plugin-react';
+import {defineConfig} from 'vite';
+import {compileWorklets} from './plugins/worklets.mts';
+
+const baseExtensions = ['.mjs', '.js', '.ts', '.tsx', '.jsx'];
+const extensions = [
+  ...baseExtensions.map(extension => `.web${extension}`),
+  ...baseExtensions,
+  '.json',
+];
+// React Native libraries publish JSX in .js files.
+const moduleTypes = {'.js': 'jsx'} as const;
+
+export default defineConfig(({command}) => {
+  const define = {global: 'globalThis', __DEV__: String(command === 'serve')};
+  return {
+    root: import.meta.dirname,
+    base: '/app/',
+    define,
+    resolve: {
+      extensions,
+      alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+    },
+    plugins: [react(), compileWorklets()],
+    optimizeDeps: {
+      rolldownOptions: {
+        moduleTypes,
+        resolve: {extensions},
+        transform: {define},
+        plugins: [compileWorklets()],
+      },
+    },
+    build: {rolldownOptions: {moduleTypes}},
+  };
+});
