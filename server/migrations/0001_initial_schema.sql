@@ -307,7 +307,7 @@ CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> stat
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email","created_at");--> statement-breakpoint
 CREATE INDEX "comments_group_item" ON "comments" USING btree ("group_id","item_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_author" ON "comments" USING btree ("author_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "folders_sibling_name" ON "folders" USING btree ("group_id",coalesce(parent_id, group_id),"normalized_name");--> statement-breakpoint
+CREATE UNIQUE INDEX "folders_sibling_name" ON "folders" USING btree ("group_id",coalesce(parent_id, group_id),md5(normalized_name));--> statement-breakpoint
 CREATE INDEX "folders_parent" ON "folders" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "invitations_group" ON "invitations" USING btree ("group_id","expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_group" ON "memberships" USING btree ("user_id","group_id");--> statement-breakpoint
@@ -318,14 +318,15 @@ CREATE INDEX "group_hashtags_most_used" ON "group_hashtags" USING btree ("group_
 CREATE INDEX "item_groups_newest" ON "item_groups" USING btree ("group_id","created_at","item_id") WHERE not is_archived;--> statement-breakpoint
 CREATE INDEX "item_groups_popular" ON "item_groups" USING btree ("group_id","like_count","completed_loan_count","item_id") WHERE not is_archived;--> statement-breakpoint
 CREATE INDEX "item_groups_name" ON "item_groups" USING btree ("group_id","sort_name","item_id") WHERE not is_archived;--> statement-breakpoint
-CREATE INDEX "item_groups_folder" ON "item_groups" USING btree ("folder_id") WHERE folder_id is not null;--> statement-breakpoint
+CREATE INDEX "item_groups_folder_newest" ON "item_groups" USING btree ("folder_id","created_at","item_id") WHERE folder_id is not null;--> statement-breakpoint
+CREATE INDEX "item_groups_folder_popular" ON "item_groups" USING btree ("folder_id","like_count","completed_loan_count","item_id") WHERE folder_id is not null;--> statement-breakpoint
+CREATE INDEX "item_groups_folder_name" ON "item_groups" USING btree ("folder_id","sort_name","item_id") WHERE folder_id is not null;--> statement-breakpoint
 CREATE INDEX "item_groups_isbn" ON "item_groups" USING btree ("group_id","isbn13") WHERE isbn13 is not null;--> statement-breakpoint
 CREATE INDEX "item_groups_archived" ON "item_groups" USING btree ("group_id") WHERE is_archived;--> statement-breakpoint
-CREATE INDEX "item_groups_search" ON "item_groups" USING gin ("group_id","hashtags","search_text" gin_trgm_ops,string_to_array(search_grams, ' ')) WITH (gin_pending_list_limit=512) WHERE not is_archived;--> statement-breakpoint
+CREATE INDEX "item_groups_search" ON "item_groups" USING gin ((array[group_id]),"hashtags","search_text" gin_trgm_ops,string_to_array(search_grams, ' ')) WITH (gin_pending_list_limit=512) WHERE not is_archived;--> statement-breakpoint
 CREATE INDEX "items_owner" ON "items" USING btree ("owner_group_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "items_archived" ON "items" USING btree ("owner_group_id","archived_at","id") WHERE archived_at is not null;--> statement-breakpoint
 CREATE INDEX "items_priced" ON "items" USING btree ("owner_group_id") WHERE price is not null;--> statement-breakpoint
-CREATE INDEX "items_photo" ON "items" USING btree ("photo_upload_id") WHERE photo_upload_id is not null;--> statement-breakpoint
 CREATE INDEX "likes_newest" ON "likes" USING btree ("user_id","created_at","item_id");--> statement-breakpoint
 CREATE INDEX "messages_thread" ON "messages" USING btree ("reservation_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_group" ON "notices" USING btree ("group_id","pinned","created_at","id");--> statement-breakpoint

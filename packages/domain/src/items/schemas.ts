@@ -7,6 +7,8 @@ import {
   idSchema,
   instantSchema,
 } from '../common/fieldSchemas';
+import {isbnSchema} from '../books/schemas';
+import {uploadUrlSchema} from '../community/uploadSchemas';
 import {pageQuerySchema} from '../common/pageSchemas';
 import {parseHashtags} from './hashtags';
 import {ITEM_LIMITS, ITEM_SORTS} from './limits';
@@ -33,7 +35,8 @@ export const itemSettingsSchema = z.object({
     ),
   isbn: createTextSchema(0, 40)
     .nullable()
-    .transform(text => text || null),
+    .transform(text => text || null)
+    .pipe(isbnSchema.nullable()),
   author: bookTagSchema,
   publisher: bookTagSchema,
   maxDays: z.int().min(1).max(ITEM_LIMITS.maxDays),
@@ -76,7 +79,7 @@ const groupIdsSchema = z
 
 export const itemUpdateSchema = itemSettingsSchema
   .extend({
-    photoUrl: createTextSchema(1, 2000).nullable(),
+    photoUrl: uploadUrlSchema.nullable(),
     /** When given, it must equal the owner group's currency. */
     currency: currencySchema.nullable(),
     groupIds: groupIdsSchema,

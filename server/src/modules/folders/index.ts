@@ -1,3 +1,4 @@
 import type {ServerModule} from '../../core/serverModule';
+import {folderRoutes} from './routes';
 
-export const foldersModule: ServerModule = {};
+export const foldersModule: ServerModule = {routes: folderRoutes};

@@ -26,7 +26,8 @@ export const folders = pgTable(
     uniqueIndex('folders_sibling_name').on(
       table.groupId,
       sql`coalesce(parent_id, group_id)`,
-      table.normalizedName,
+      // NFKC can expand a name past the size limit of a B-tree entry.
+      sql`md5(normalized_name)`,
     ),
     index('folders_parent').on(table.parentId),
   ],

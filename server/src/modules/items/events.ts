@@ -23,7 +23,7 @@ export interface ItemChange {
 }
 
 export interface ItemEvents {
-  /** Published once per request, so an import is one event. A handler refuses the write by throwing. */
+  /** Published once per batch, never per row of an import. A handler refuses the write by throwing. */
   itemsChanged: {
     ownerGroupId: string;
     source: 'editor' | 'import';

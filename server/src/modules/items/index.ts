@@ -1,3 +1,9 @@
 import type {ServerModule} from '../../core/serverModule';
+import {itemEventHandlers} from './eventHandlers';
+import {itemReadRoutes} from './readRoutes';
+import {itemWriteRoutes} from './writeRoutes';
 
-export const itemsModule: ServerModule = {};
+export const itemsModule: ServerModule = {
+  routes: [...itemReadRoutes, ...itemWriteRoutes],
+  eventHandlers: itemEventHandlers,
+};

@@ -62,9 +62,6 @@ export const items = pgTable(
     index('items_priced')
       .on(table.ownerGroupId)
       .where(sql`price is not null`),
-    index('items_photo')
-      .on(table.photoUploadId)
-      .where(sql`photo_upload_id is not null`),
     check('items_stock_is_positive', sql`stock >= 1`),
     check(
       'items_price_has_currency',
@@ -74,6 +71,7 @@ export const items = pgTable(
 );
 
 const isListed = sql`not is_archived`;
+const hasFolder = sql`folder_id is not null`;
 
 /**
  * One row for each group that lists an item, the owner group included. The
@@ -118,9 +116,20 @@ export const itemGroups = pgTable(
     index('item_groups_name')
       .on(table.groupId, table.sortName, table.itemId)
       .where(isListed),
-    index('item_groups_folder')
-      .on(table.folderId)
-      .where(sql`folder_id is not null`),
+    index('item_groups_folder_newest')
+      .on(table.folderId, table.createdAt, table.itemId)
+      .where(hasFolder),
+    index('item_groups_folder_popular')
+      .on(
+        table.folderId,
+        table.likeCount,
+        table.completedLoanCount,
+        table.itemId,
+      )
+      .where(hasFolder),
+    index('item_groups_folder_name')
+      .on(table.folderId, table.sortName, table.itemId)
+      .where(hasFolder),
     index('item_groups_isbn')
       .on(table.groupId, table.isbn13)
       .where(sql`isbn13 is not null`),
@@ -130,7 +139,7 @@ export const itemGroups = pgTable(
     index('item_groups_search')
       .using(
         'gin',
-        table.groupId,
+        sql`(array[group_id])`,
         table.hashtags,
         table.searchText.op('gin_trgm_ops'),
         sql`string_to_array(search_grams, ' ')`,

@@ -1,0 +1,178 @@
+import {isDeepStrictEqual} from 'node:util';
+import {
+  ITEM_CODE_LENGTH,
+  itemSettingsSchema,
+  type ItemSettings,
+} from '@lendcrate/domain';
+import {v7 as generateOrderedId} from 'uuid';
+import type {ServiceContext} from '../../core/context';
+import {publishEvent} from '../../core/events';
+import {generateCode} from '../../core/secrets';
+import type {GroupRow} from '../groups/tables';
+import {
+  checkReservationConflicts,
+  type ItemReduction,
+} from '../reservations/conflictService';
+import type {ItemChange, ItemEvents} from './events';
+import {
+  insertItemGroups,
+  refreshItemGroups,
+  selectFolderIdsByItemId,
+} from './itemGroupQueries';
+import {insertItemRows, updateItemRows} from './itemQueries';
+import type {ItemRow} from './tables';
+
+export interface ItemValues extends ItemSettings {
+  /** A folder of the owner group. */
+  folderId?: string | null;
+  photoUploadId?: string | null;
+}
+
+type OwnerGroup = Pick<GroupRow, 'id' | 'currency' | 'timeZone'>;
+type Source = ItemEvents['itemsChanged']['source'];
+
+interface UpdateOptions {
+  source: Source;
+  confirmConflicts?: boolean;
+  /** Checked together with the lowered stocks, so one request gives one list of conflicts. */
+  otherReductions?: ItemReduction[];
+}
+
+const EDITABLE_FIELDS = [
+  ...itemSettingsSchema.keyof().options,
+  'folderId',
+  'photoUploadId',
+] as const;
+
+/** Creates items as context.actorId, in the order given. Call with ownerGroup locked. */
+export async function createItems(
+  context: ServiceContext,
+  ownerGroup: OwnerGroup,
+  itemValues: readonly ItemValues[],
+  {source}: {source: Source},
+): Promise<ItemRow[]> {
+  const {db, clock, actorId} = context;
+  if (actorId === null) {
+    throw new Error('createItems requires context.actorId');
+  }
+  if (itemValues.length === 0) {
+    return [];
+  }
+  const createdAt = clock.now();
+  const entries = itemValues.map(
+    ({folderId = null, photoUploadId = null, ...settings}) => ({
+      groupId: ownerGroup.id,
+      folderId,
+      item: {
+        ...settings,
+        // The id breaks ties in createdAt, so a batch keeps its order in lists and exports.
+        id: generateOrderedId(),
+        ownerGroupId: ownerGroup.id,
+        photoUploadId,
+        currency: settings.price === null ? null : ownerGroup.currency,
+        qrCode: generateCode(ITEM_CODE_LENGTH),
+        likeCount: 0,
+        completedLoanCount: 0,
+        createdAt,
+        createdBy: actorId,
+        archivedAt: null,
+      },
+    }),
+  );
+  const rows = entries.map(({item}) => item);
+  await insertItemRows(db, rows);
+  await insertItemGroups(db, entries);
+  await publishEvent(context, 'itemsChanged', {
+    ownerGroupId: ownerGroup.id,
+    source,
+    changes: rows.map(item => ({action: 'created', item})),
+  });
+  return rows;
+}
+
+function applyChanges(
+  current: ItemRow & ItemValues,
+  changes: Partial<ItemValues>,
+  currency: string,
+): {
+  item: ItemRow & ItemValues;
+  changedFields: NonNullable<ItemChange['changedFields']>;
+} {
+  const fields = EDITABLE_FIELDS.filter(
+    field =>
+      changes[field] !== undefined &&
+      !isDeepStrictEqual(current[field], changes[field]),
+  );
+  const item = {
+    ...current,
+    ...Object.fromEntries(fields.map(field => [field, changes[field]])),
+  };
+  return {
+    item: {...item, currency: item.price === null ? null : currency},
+    changedFields: Object.fromEntries(
+      fields.map(field => [field, {from: current[field], to: changes[field]}]),
+    ),
+  };
+}
+
+/**
+ * Writes the changes that differ from the current values. Call with ownerGroup and the
+ * items locked. Lowering stock under open reservations requires confirmConflicts.
+ */
+export async function updateItems(
+  context: ServiceContext,
+  ownerGroup: OwnerGroup,
+  updates: readonly {item: ItemRow; changes: Partial<ItemValues>}[],
+  {source, confirmConflicts, otherReductions = []}: UpdateOptions,
+): Promise<void> {
+  const {db} = context;
+  const folderIdsByItemId = await selectFolderIdsByItemId(
+    db,
+    ownerGroup.id,
+    updates.map(({item}) => item.id),
+  );
+  const results = updates
+    .map(({item, changes}) =>
+      applyChanges(
+        {...item, folderId: folderIdsByItemId.get(item.id)},
+        changes,
+        ownerGroup.currency,
+      ),
+    )
+    .filter(({changedFields}) => Object.keys(changedFields).length > 0);
+  if (results.length === 0) {
+    return;
+  }
+  const reductions = results
+    .filter(
+      ({item, changedFields}) =>
+        changedFields.stock && item.stock < Number(changedFields.stock.from),
+    )
+    .map(({item}) => ({
+      item: {...item, timeZone: ownerGroup.timeZone},
+      stock: item.stock,
+    }));
+
+  await updateItemRows(
+    db,
+    results.map(({item}) => item),
+  );
+  // After the write, so that the check uses the new grace days.
+  await checkReservationConflicts(
+    context,
+    [...reductions, ...otherReductions],
+    confirmConflicts,
+  );
+  await refreshItemGroups(
+    db,
+    results.map(({item, changedFields}) => ({
+      item,
+      folderId: changedFields.folderId ? item.folderId : undefined,
+    })),
+  );
+  await publishEvent(context, 'itemsChanged', {
+    ownerGroupId: ownerGroup.id,
+    source,
+    changes: results.map(result => ({action: 'updated', ...result})),
+  });
+}
