@@ -39,9 +39,11 @@ const ToastContext = createContext<ShowToast | null>(null);
 export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{message: string; kind: ToastKind} | null>(
-    null,
-  );
+  const [toast, setToast] = useState<{
+    message: string;
+    kind: ToastKind;
+    action?: ToastAction;
+  } | null>(null);
 
   const showToast = useCallback<ShowToast>(
     (message, kind = 'success', action) => {
