@@ -1,8 +1,17 @@
-interface ItemFeedbackProps {
-  itemId: string;
-  groupId: string;
-}
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {FeedbackScope} from '../../hooks/useItemFeedback';
+import {layoutStyles} from '../../theme';
+import {CommentsCard} from './CommentsCard';
+import {ReviewsCard} from './ReviewsCard';
 
-export function ItemFeedback(_props: ItemFeedbackProps): null {
-  return null;
+/** One group's reviews of an item and its comments on it. */
+export function ItemFeedback(scope: FeedbackScope): ReactElement {
+  // The key keeps a draft from being posted to another item or group.
+  return (
+    <View key={`${scope.itemId} ${scope.groupId}`} style={layoutStyles.column}>
+      <ReviewsCard {...scope} />
+      <CommentsCard {...scope} />
+    </View>
+  );
 }

@@ -1,3 +1,37 @@
-export default function NoticeEditorScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {PageContainer} from '../../components/common/PageContainer';
+import {QueryState} from '../../components/common/QueryState';
+import {NoticeForm} from '../../components/community/NoticeForm';
+import {useNotice} from '../../hooks/useNotices';
+import type {ScreenProps} from '../../navigation/types';
+
+export default function NoticeEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'NoticeEditor'>): ReactElement {
+  const {groupId, noticeId} = route.params;
+  const noticeQuery = useNotice(noticeId);
+
+  function returnToNotices(): void {
+    navigation.popTo('Notices', {groupId});
+  }
+
+  return (
+    <PageContainer>
+      {noticeId ? (
+        <QueryState query={noticeQuery}>
+          {notice => (
+            <NoticeForm
+              key={notice.id}
+              groupId={groupId}
+              notice={notice}
+              onClose={returnToNotices}
+            />
+          )}
+        </QueryState>
+      ) : (
+        <NoticeForm groupId={groupId} onClose={returnToNotices} />
+      )}
+    </PageContainer>
+  );
 }
