@@ -5,11 +5,13 @@ import {parseConfig} from '../server/src/core/config';
 import {createLogger} from '../server/src/core/logger';
 import {createApp} from '../server/src/createApp';
 import {createSmtpMailer} from '../server/src/gateways/Mailer';
+import {createStripeGateway} from '../server/src/gateways/stripeGateway';
 import {startHttpServer} from '../server/src/http/httpServer';
 import {createWebAppRouter} from '../server/src/http/webApp';
 import {startRuntime} from '../server/src/startRuntime';
 import {createDevRouter, type DevTools} from './devRoutes';
 import {startMailbox} from './fakes/mailbox';
+import {startFakeProcessor, type RunningProcessor} from './fakes/processor';
 import {createRecordingPushGateway} from './fakes/recordingPushGateway';
 import {createSettableClock} from './fakes/settableClock';
 
@@ -30,6 +32,7 @@ export interface DevServerOptions {
 
 export interface DevServer extends DevTools {
   url: string;
+  processor: RunningProcessor;
   stop(): Promise<void>;
 }
 
@@ -60,29 +63,41 @@ export async function startDevServer({
     PUBLIC_URL: environment.PUBLIC_URL || url,
     SMTP_URL: mailbox.smtpUrl,
   });
+  const logger = createLogger(config.logLevel, logDestination);
+  const processor = await startFakeProcessor(config.databaseUrl, {
+    clock,
+    pagesUrl: `${config.publicUrl}/dev/processor`,
+    webhookUrl: `${url}/payments/webhook`,
+  });
   const runtime = await startRuntime(
     config,
     {
       clock,
       pushGateway,
       mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
-      paymentGateway: null,
+      paymentGateway: createStripeGateway(
+        processor.stripeSettings,
+        clock,
+        logger,
+      ),
     },
-    createLogger(config.logLevel, logDestination),
+    logger,
   );
 
   const tools = {runtime, clock, mailbox, pushGateway};
   const webApp = await createWebApp(httpServer.server);
+  rootApp.use('/dev/processor', processor.pageRouter);
   rootApp.use('/dev', createDevRouter(tools));
   rootApp.use(createApp({context: runtime.context, webApp}));
 
   return {
     ...tools,
     url,
+    processor,
     async stop() {
       await httpServer.stop(0);
       await runtime.stop();
-      await mailbox.stop();
+      await Promise.all([mailbox.stop(), processor.stop()]);
     },
   };
 }

@@ -5,11 +5,14 @@ import {runProgram, stopOnSignal} from './core/runProgram';
 import {createApp} from './createApp';
 import {systemClock} from './gateways/Clock';
 import {createSmtpMailer} from './gateways/Mailer';
+import {createStripeGateway} from './gateways/stripeGateway';
 import {startHttpServer} from './http/httpServer';
 import {createWebAppRouter} from './http/webApp';
+import {restrictImageLoaders} from './modules/uploads/imageProcessing';
 import {startRuntime} from './startRuntime';
 
 runProgram(async () => {
+  restrictImageLoaders();
   const config = parseConfig(process.env);
   const logger = createLogger(config.logLevel, pino.destination({sync: false}));
   const runtime = await startRuntime(
@@ -17,7 +20,9 @@ runProgram(async () => {
     {
       clock: systemClock,
       mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
-      paymentGateway: null,
+      paymentGateway:
+        config.stripe &&
+        createStripeGateway(config.stripe, systemClock, logger),
       pushGateway: null,
     },
     logger,

@@ -1,10 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {test as baseTest, expect} from '@playwright/test';
-import {
-  START_TIME,
-  startTestServer,
-  type TestServer,
-} from '../support/testServer';
+import {startTestServer, type TestServer} from '../support/testServer';
 
 export {expect};
 
@@ -55,7 +51,7 @@ export const test = baseTest.extend<
     {scope: 'worker'},
   ],
   async server({workerServer}, provide) {
-    workerServer.clock.setTime(new Date(START_TIME));
+    workerServer.resetFakes();
     await provide(workerServer);
   },
   baseURL: ({server}, provide) => provide(server.url),

@@ -7,6 +7,7 @@ export async function raceBehindRowLock(
   tableName,
   rowId,
   requestSenders,
+  runWhileBlocked = undefined,
 ) {
   const client = await connectClient(server.databaseUrl);
   let responses;
@@ -25,6 +26,7 @@ export async function raceBehindRowLock(
       },
       {timeout: 10_000, interval: 10},
     );
+    await runWhileBlocked?.();
   } finally {
     await client.end();
   }

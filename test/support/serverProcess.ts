@@ -28,6 +28,10 @@ export async function startServerProcess(server, environment = {}) {
     anonymous: createApiClient(url),
     /** Returns a client with the session of client that calls this process. */
     connectClient: client => createApiClient(url, client.accessToken),
+    async kill() {
+      child.kill('SIGKILL');
+      await once(child, 'exit');
+    },
     async stop() {
       child.disconnect();
       await once(child, 'exit');

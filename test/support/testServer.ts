@@ -1,5 +1,6 @@
 import {createApiClient, requireSuccess} from '../../dev/apiClient';
 import {createTemporaryDatabase} from '../../dev/databases';
+import {DEFAULT_BEHAVIOUR} from '../../dev/fakes/processor/processor';
 import {runJobsToCompletion, waitForIdleQueue} from '../../dev/jobControl';
 import {startDevServer} from '../../dev/startDevServer';
 import {createSessionClient, createUserClient} from '../../dev/userClients';
@@ -25,7 +26,13 @@ export async function startTestServer({environment = {}, ...options} = {}) {
   });
   const {url, runtime, clock, mailbox} = devServer;
   const {context} = runtime;
-  clock.setTime(new Date(START_TIME));
+
+  function resetFakes() {
+    clock.setTime(new Date(START_TIME));
+    mailbox.setAvailable(true);
+    Object.assign(devServer.processor.behaviour, DEFAULT_BEHAVIOUR);
+  }
+  resetFakes();
 
   const createUser = (displayName = 'Test user', fields = {}) =>
     createUserClient(context, url, {displayName, ...fields});
@@ -42,6 +49,7 @@ export async function startTestServer({environment = {}, ...options} = {}) {
     anonymous: createApiClient(url),
     createUser,
     listMails,
+    resetFakes,
 
     /** Sets the clock and runs every job. */
     async setClock(instant: string | Date) {

@@ -1,5 +1,5 @@
 import {afterAll, beforeAll, beforeEach} from 'vitest';
-import {START_TIME, startTestServer, type TestServer} from './testServer';
+import {startTestServer, type TestServer} from './testServer';
 
 /** Starts one server for the enclosing Vitest suite and resets its clock before each test. */
 export function useTestServer(options = {}) {
@@ -7,7 +7,7 @@ export function useTestServer(options = {}) {
   beforeAll(async () => {
     Object.assign(server, await startTestServer(options));
   });
-  beforeEach(() => server.clock.setTime(new Date(START_TIME)));
+  beforeEach(() => server.resetFakes());
   afterAll(() => server.stop?.());
   return server;
 }

@@ -24,6 +24,7 @@ const sharedLimits = {
   downloads: {points: 600, duration: HOUR_SECONDS},
   messages: {points: 300, duration: HOUR_SECONDS},
   supportTickets: {points: 20, duration: HOUR_SECONDS},
+  processorCalls: {points: 600, duration: HOUR_SECONDS},
 };
 
 // Anonymous requests include photos, and a whole school can share one address.

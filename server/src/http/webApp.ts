@@ -35,7 +35,9 @@ export function createWebAppRouter(): Router {
           // react-native-web creates its style sheet at run time.
           styleSrc: ["'self'", "'unsafe-inline'"],
           imgSrc: ["'self'", 'blob:', 'data:'],
-          objectSrc: ["'none'"],
+          // A PDF opens as a blob: URL, which inherits this policy.
+          objectSrc: ['blob:'],
+          frameSrc: ['blob:'],
           baseUri: ["'none'"],
           formAction: ["'self'"],
           frameAncestors: ["'none'"],

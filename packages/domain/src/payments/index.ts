@@ -1,1 +1,3 @@
-export {};
+export * from './prices';
+export * from './refunds';
+export * from './schemas';

@@ -18,7 +18,7 @@ export const groups = pgTable('groups', {
   timeZone: text().notNull(),
   currency: text().notNull(),
   userReturnDefault: boolean().notNull().default(true),
-  payoutAccountRef: text(),
+  payoutAccountRef: text().unique('groups_payout_account'),
   isPayoutReady: boolean().notNull().default(false),
   createdAt: createInstantColumn().notNull(),
   deletedAt: createInstantColumn(),
