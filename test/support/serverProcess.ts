@@ -2,6 +2,7 @@ import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {join} from 'node:path';
 import {createApiClient} from '../../dev/apiClient';
+import {testEnvironment} from './testServer';
 
 /** Starts a second server process on the database of server. Its clock starts at server's time; its fakes are its own. */
 export async function startServerProcess(server, environment = {}) {
@@ -11,7 +12,7 @@ export async function startServerProcess(server, environment = {}) {
       ...process.env,
       CLOCK_OFFSET_MS: String(server.clock.now() - Date.now()),
       SERVER_ENVIRONMENT: JSON.stringify({
-        LOG_LEVEL: 'error',
+        ...testEnvironment,
         ...environment,
         DATABASE_URL: server.databaseUrl,
       }),

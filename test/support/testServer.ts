@@ -9,6 +9,12 @@ import {loadEnvironmentFile} from '../../server/src/core/runProgram';
 /** A Monday. Every test starts at this instant. */
 export const START_TIME = '2027-03-01T09:00:00Z';
 
+/** Scheduled jobs run only when a test sets the clock. */
+export const testEnvironment = {
+  LOG_LEVEL: 'error',
+  JOB_INTERVAL_SECONDS: '86400',
+};
+
 /** Starts the dev server in this process, on a database of its own. */
 export async function startTestServer({environment = {}, ...options} = {}) {
   loadEnvironmentFile();
@@ -16,7 +22,7 @@ export async function startTestServer({environment = {}, ...options} = {}) {
   const devServer = await startDevServer({
     ...options,
     environment: {
-      LOG_LEVEL: 'error',
+      ...testEnvironment,
       ...environment,
       DATABASE_URL: databaseUrl,
     },

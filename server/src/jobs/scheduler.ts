@@ -12,8 +12,6 @@ export interface Scheduler {
   stop(): Promise<void>;
 }
 
-const INTERVAL_MS = 20_000;
-
 export function startScheduler(context: ServiceContext): Scheduler {
   const jobs = context.modules.flatMap(
     ({scheduledJobs}) => scheduledJobs ?? [],
@@ -42,7 +40,7 @@ export function startScheduler(context: ServiceContext): Scheduler {
   }
 
   let isStopped = false;
-  const timer = setInterval(runIdleJobs, INTERVAL_MS);
+  const timer = setInterval(runIdleJobs, context.config.jobIntervalMs);
 
   return {
     async runAllJobs() {

@@ -1,1 +1,4 @@
-export {};
+export * from './kinds';
+export * from './reminders';
+export * from './schemas';
+export * from './texts';

@@ -1,0 +1,75 @@
+import {
+  EMAIL_CATEGORIES_BY_KIND,
+  type EmailCategory,
+  type Notification,
+} from '@lendcrate/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {BorderedRow} from '../common/BorderedRow';
+import type {IconName} from '../common/Icon';
+import {StatusBadge} from '../common/StatusBadge';
+
+const iconsByCategory: Record<EmailCategory, IconName> = {
+  reminders: 'alarm',
+  messages: 'chat',
+  changes: 'event-note',
+  payments: 'payments',
+  newReservations: 'event-available',
+  adminTasks: 'assignment-late',
+};
+
+export function NotificationRow({
+  notification,
+}: {
+  notification: Notification;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {formatInstant, formatPeriod} = useFormatters();
+  const {
+    kind,
+    reservationId,
+    groupId,
+    waitlistEntry,
+    period,
+    messageText,
+    isRead,
+  } = notification;
+
+  function handlePress(): void {
+    if (reservationId) {
+      navigation.navigate('Reservation', {reservationId});
+    } else if (waitlistEntry) {
+      navigation.navigate('Reserve', getReserveParams(waitlistEntry));
+    } else if (groupId) {
+      navigation.navigate('GroupSettings', {groupId});
+    }
+  }
+
+  return (
+    <BorderedRow
+      icon={iconsByCategory[EMAIL_CATEGORIES_BY_KIND[kind]]}
+      title={t(`notifications.kinds.${kind}`, {
+        itemName: notification.itemName,
+        groupName: notification.groupName,
+        actorName: notification.actorName || t('notifications.formerUser'),
+        borrowerName:
+          notification.borrowerName || t('notifications.formerUser'),
+      })}
+      subtitle={[
+        messageText || (period && formatPeriod(period)),
+        t('notifications.sentAt', {
+          time: formatInstant(notification.createdAt),
+        }),
+      ]
+        .filter(Boolean)
+        .join('\n')}
+      trailing={
+        !isRead && <StatusBadge title={t('notifications.new')} tone="primary" />
+      }
+      onPress={handlePress}
+    />
+  );
+}
