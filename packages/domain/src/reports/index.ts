@@ -1,1 +1,3 @@
-export {};
+export * from './auditActions';
+export * from './months';
+export * from './schemas';

@@ -1,3 +1,10 @@
 import type {ServerModule} from '../../core/serverModule';
+import {calendarFeedRoutes} from './routes';
+import {revokeCalendarFeed} from './service';
 
-export const calendarFeedModule: ServerModule = {};
+export const calendarFeedModule: ServerModule = {
+  routes: calendarFeedRoutes,
+  eventHandlers: {
+    accountDeleting: (context, {userId}) => revokeCalendarFeed(context, userId),
+  },
+};

@@ -13,6 +13,8 @@ export interface PaymentEvents {
   refundChanged: PaymentEvent & {status: 'succeeded' | 'failed'};
   /** A paid reservation was cancelled without an automatic refund. */
   refundDecisionNeeded: PaymentEvent;
+  /** An admin started or retried a refund. */
+  refundRequested: PaymentEvent;
   /** Also published for a group's first account. context.actorId is the admin who onboarded it. */
   payoutAccountReplaced: {groupId: string; groupName: string};
 }

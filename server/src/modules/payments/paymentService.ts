@@ -8,6 +8,7 @@ import {
 } from '@lendcrate/domain';
 import {hasGroupPermission, type Caller} from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
+import {publishEvent} from '../../core/events';
 import {buildPage} from '../../database/pagination';
 import {
   getReservationDetails,
@@ -144,6 +145,13 @@ export async function requestRefund(
       `reservationId ${reservationId} is not both paid and cancelled`,
     );
   }
-  await insertRefund(context.db, details.payment.id);
+  if (await insertRefund(context.db, details.payment.id)) {
+    const {item} = await getReservationDetails(context, reservationId);
+    await publishEvent(context, 'refundRequested', {
+      payment: details.payment,
+      reservation,
+      item,
+    });
+  }
   return getReservationPayment(context, caller, reservationId);
 }

@@ -4,18 +4,18 @@ import type {RefundOutcome} from '../../gateways/PaymentGateway';
 import {reservations} from '../reservations/tables';
 import {payments, refunds, type RefundRow} from './tables';
 
-/** Restarts a failed refund, and leaves any other existing one unchanged. */
+/** Restarts a failed refund, and returns false for any other existing one. */
 export async function insertRefund(
   db: Database,
   paymentId: string,
-): Promise<void> {
+): Promise<boolean> {
   const values = {
     status: 'pending',
     refundRef: null,
     failureReason: null,
     nextAttemptAt: null,
   } as const;
-  await db
+  const {rowCount} = await db
     .insert(refunds)
     .values({...values, paymentId})
     .onConflictDoUpdate({
@@ -23,6 +23,7 @@ export async function insertRefund(
       set: values,
       setWhere: eq(refunds.status, 'failed'),
     });
+  return rowCount === 1;
 }
 
 function buildDueCondition(now: Date): SQL | undefined {

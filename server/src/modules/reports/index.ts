@@ -1,3 +1,4 @@
 import type {ServerModule} from '../../core/serverModule';
+import {reportRoutes} from './routes';
 
-export const reportsModule: ServerModule = {};
+export const reportsModule: ServerModule = {routes: reportRoutes};

@@ -1,0 +1,84 @@
+import Papa from 'papaparse';
+import {expect, it} from 'vitest';
+import {
+  buildDays,
+  createLendingFixture,
+} from '../../../../test/support/lending';
+import {useTestServer} from '../../../../test/support/useTestServer';
+
+const server = useTestServer();
+
+const fetchReport = async ({admin, id}, query = '') =>
+  (await admin.get(`/groups/${id}/report?${query}`)).body;
+
+async function fetchHistory({admin, id}) {
+  return Papa.parse((await admin.get(`/groups/${id}/loans/export`)).body, {
+    header: true,
+    skipEmptyLines: true,
+  }).data;
+}
+
+it('counts picked-up loans by local month, by item and by punctuality', async () => {
+  const {group, createLoan, createReservation, requestAction} =
+    await createLendingFixture(server, {maxDays: 1}, {timeZone: 'Asia/Tokyo'});
+  const camera = await group.createItem({name: 'Camera', maxDays: 1});
+  const dolly = await group.createItem({name: 'Dolly'});
+  await requestAction(
+    await createReservation({...buildDays(5), itemId: dolly.id}),
+    'cancel',
+  );
+  await requestAction(await createLoan(), 'return');
+  const lateLoan = await createLoan();
+  await server.setClock('2027-03-31T15:30:00Z');
+  await requestAction(lateLoan, 'return');
+  await createLoan({itemId: camera.id});
+
+  const report = await fetchReport(group);
+
+  expect(report.months).toHaveLength(12);
+  expect(report.months.slice(-2)).toEqual([
+    {month: '2027-03', loanCount: 2},
+    {month: '2027-04', loanCount: 1},
+  ]);
+  expect(report).toMatchObject({
+    mostBorrowed: [
+      {name: 'Tripod', loanCount: 2},
+      {name: 'Camera', loanCount: 1},
+    ],
+    neverBorrowed: [{name: 'Dolly'}],
+    neverBorrowedCount: 1,
+    itemCount: 3,
+    onTimeCount: 1,
+    lateCount: 1,
+  });
+  await server.setClock('2027-04-03T00:00:00Z');
+  expect((await fetchReport(group)).lateCount).toBe(2);
+  expect((await fetchReport(group, 'month=2027-03')).mostBorrowed).toHaveLength(
+    1,
+  );
+});
+
+it("exports a shared item's loans to the owner group, and only its own to the other", async () => {
+  const {admin, group, item, createLoan, createReservation} =
+    await createLendingFixture(server, {name: '=Tripod', maxDays: 3});
+  const otherGroup = await server.createGroup({admin});
+  await admin.patch(`/items/${item.id}`, {groupIds: [group.id, otherGroup.id]});
+  await createLoan();
+  await createReservation(
+    {...buildDays(10, 12), groupId: otherGroup.id},
+    admin,
+  );
+
+  const sharedRow = {
+    item: "'=Tripod",
+    borrower: 'Group admin',
+    status: 'reserved',
+    ...buildDays(10, 12),
+  };
+  expect(await fetchHistory(group)).toMatchObject([
+    sharedRow,
+    {borrower: 'Mina', status: 'on_loan', fee: '0.00'},
+  ]);
+  expect(await fetchHistory(otherGroup)).toMatchObject([sharedRow]);
+  expect((await fetchReport(otherGroup)).mostBorrowed).toEqual([]);
+});
