@@ -84,9 +84,9 @@ module.exports = {
       },
     },
     {
-      // Vitest and Playwright accept a message as the second argument of expect.
+      // Neither React nor Jest runs here.
       files: ['server/**', 'packages/**', 'test/**', 'dev/**'],
-      rules: {'jest/valid-expect': 'off'},
+      rules: {'jest/valid-expect': 'off', 'react-hooks/rules-of-hooks': 'off'},
     },
     restrictImports(['App.tsx', 'src/**/*.ts?(x)'], sharedAppRestrictions),
     restrictImports(

@@ -2,11 +2,13 @@ import {join} from 'node:path';
 import {createServer, type ViteDevServer} from 'vite';
 import {runProgram, stopOnSignal} from '../server/src/core/runProgram';
 import {createDatabaseIfMissing, getDevDatabaseUrl} from './databases';
+import {seedDemoData} from './demo/seedDemoData';
 import {startDevServer} from './startDevServer';
 
 runProgram(async () => {
   const databaseUrl = getDevDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
+  await seedDemoData(databaseUrl);
 
   let vite: ViteDevServer;
   const server = await startDevServer({

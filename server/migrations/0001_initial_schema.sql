@@ -13,6 +13,18 @@ CREATE TABLE "rate_limit_counters" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigserial NOT NULL,
+	"group_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"action" text NOT NULL,
+	"actor_id" uuid,
+	"subject_id" uuid,
+	"details" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "audit_entries_group_id_id_pk" PRIMARY KEY("group_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "session_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -53,6 +65,13 @@ CREATE TABLE "books" (
 	"publisher" text
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"encrypted_token" text NOT NULL,
+	CONSTRAINT "calendar_feeds_token_hash" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -80,7 +99,8 @@ CREATE TABLE "groups" (
 	"payout_account_ref" text,
 	"is_payout_ready" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"deleted_at" timestamp (3) with time zone
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "groups_payout_account" UNIQUE("payout_account_ref")
 );
 --> statement-breakpoint
 CREATE TABLE "invitations" (
@@ -192,6 +212,71 @@ CREATE TABLE "notices" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "email_opt_outs" (
+	"user_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	CONSTRAINT "email_opt_outs_user_id_category_pk" PRIMARY KEY("user_id","category")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"group_id" uuid,
+	"reservation_id" uuid,
+	"message_id" uuid,
+	"waitlist_entry" jsonb,
+	"is_read" boolean DEFAULT false NOT NULL,
+	"is_delivered" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "checkouts" (
+	"reservation_id" uuid PRIMARY KEY NOT NULL,
+	"checkout_ref" text NOT NULL,
+	"checkout_url" text NOT NULL,
+	"settlement_fee" integer NOT NULL,
+	CONSTRAINT "checkouts_ref" UNIQUE("checkout_ref")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reservation_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"payment_ref" text NOT NULL,
+	"amount" integer NOT NULL,
+	"currency" text NOT NULL,
+	"settlement_fee" integer NOT NULL,
+	"paid_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payments_reservation" UNIQUE("reservation_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payout_onboardings" (
+	"group_id" uuid PRIMARY KEY NOT NULL,
+	"account_ref" text NOT NULL,
+	"started_by" uuid NOT NULL,
+	CONSTRAINT "payout_onboardings_account" UNIQUE("account_ref")
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"payment_id" uuid PRIMARY KEY NOT NULL,
+	"status" text NOT NULL,
+	"refund_ref" text,
+	"failure_reason" text,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone,
+	CONSTRAINT "refunds_ref" UNIQUE("refund_ref")
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reservation_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"send_at" timestamp (3) with time zone NOT NULL,
+	"sent" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reservations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -273,6 +358,7 @@ CREATE TABLE "waitlist_entries" (
 );
 --> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -291,6 +377,14 @@ ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "likes" ADD CONSTRAINT "likes_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_opt_outs" ADD CONSTRAINT "email_opt_outs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_onboardings" ADD CONSTRAINT "payout_onboardings_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_onboardings" ADD CONSTRAINT "payout_onboardings_started_by_users_id_fk" FOREIGN KEY ("started_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_borrower_user_id_users_id_fk" FOREIGN KEY ("borrower_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_borrower_membership_id_memberships_id_fk" FOREIGN KEY ("borrower_membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -300,6 +394,7 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_group_id_groups_id_fk" FOREIGN KEY
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_borrower_membership_id_memberships_id_fk" FOREIGN KEY ("borrower_membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "audit_entries_category" ON "audit_entries" USING btree ("group_id","category","id");--> statement-breakpoint
 CREATE INDEX "session_tokens_session" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_expiry" ON "session_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_actor" ON "sessions" USING btree ("actor_id");--> statement-breakpoint
@@ -330,6 +425,14 @@ CREATE INDEX "items_priced" ON "items" USING btree ("owner_group_id") WHERE pric
 CREATE INDEX "likes_newest" ON "likes" USING btree ("user_id","created_at","item_id");--> statement-breakpoint
 CREATE INDEX "messages_thread" ON "messages" USING btree ("reservation_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_group" ON "notices" USING btree ("group_id","pinned","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_recipient" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("recipient_id") WHERE not is_read;--> statement-breakpoint
+CREATE INDEX "notifications_undelivered" ON "notifications" USING btree ("recipient_id") WHERE not is_delivered;--> statement-breakpoint
+CREATE INDEX "notifications_created" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "payments_group" ON "payments" USING btree ("group_id","paid_at","id");--> statement-breakpoint
+CREATE INDEX "refunds_unsettled" ON "refunds" USING btree ("status") WHERE status <> 'succeeded';--> statement-breakpoint
+CREATE UNIQUE INDEX "reminders_reservation" ON "reminders" USING btree ("reservation_id","kind");--> statement-breakpoint
+CREATE INDEX "reminders_unsent" ON "reminders" USING btree ("send_at") WHERE not sent;--> statement-breakpoint
 CREATE INDEX "reservations_open" ON "reservations" USING btree ("item_id","end_at") WHERE status in ('pending_payment', 'reserved', 'on_loan', 'overdue', 'returned_pending');--> statement-breakpoint
 CREATE INDEX "reservations_started" ON "reservations" USING btree ("item_id","grace_start_at") WHERE status in ('pending_payment', 'reserved', 'on_loan', 'overdue', 'returned_pending');--> statement-breakpoint
 CREATE INDEX "reservations_checked_out" ON "reservations" USING btree ("item_id") WHERE status in ('on_loan', 'overdue', 'returned_pending');--> statement-breakpoint

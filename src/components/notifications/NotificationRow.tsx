@@ -42,7 +42,7 @@ export function NotificationRow({
     if (reservationId) {
       navigation.navigate('Reservation', {reservationId});
     } else if (waitlistEntry) {
-      navigation.navigate('Reserve', getReserveParams(waitlistEntry));
+      navigation.navigate('Reserve', {itemId: waitlistEntry.itemId});
     } else if (groupId) {
       navigation.navigate('GroupSettings', {groupId});
     }

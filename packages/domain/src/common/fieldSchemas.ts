@@ -42,7 +42,8 @@ export const codeSchema = createTextSchema(1, 100).overwrite(normalizeCode);
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', {timeZone}).format(0);
-    return /^[A-Za-z]/.test(timeZone);
+    // Intl also accepts offsets and abbreviations such as JST, which are not IANA identifiers.
+    return /^(UTC|GMT|[a-z].{3,})$/i.test(timeZone);
   } catch {
     return false;
   }

@@ -40,6 +40,18 @@ describe('groups', () => {
     expect(await listGroups(user)).toEqual([]);
   });
 
+  it.each([
+    ['Asia/Calcutta', 201],
+    ['JST', 422],
+    ['+09:00', 422],
+  ])('answers timeZone %s with %i', async (timeZone, expectedStatus) => {
+    const user = await server.createUser();
+    expect(
+      (await user.post('/groups', {name: 'Choir', timeZone, currency: 'EUR'}))
+        .status,
+    ).toBe(expectedStatus);
+  });
+
   it('changes only the fields that are sent', async () => {
     const {admin, id} = await server.createGroup({userReturnDefault: false});
     expect(

@@ -57,7 +57,7 @@ it.each([
   'sends each %s reminder once, at its time, with two processes',
   async (_type, period, times) => {
     const {member, createReservation, requestAction} =
-      await createLendingFixture(server);
+      await createLendingFixture(server, {hourly: true});
     const reservation = await createReservation(period);
     const [
       beforePickup,
