@@ -1,12 +1,12 @@
 import type {ServerModule} from '../../core/serverModule';
 import {messageRoutes} from './routes';
-import {storeEventMessage} from './service';
+import {storeConditionMessage, storeRequestMessage} from './service';
 
 /** Messages are part of the loan record, so they outlive their author's account and their group. */
 export const messagesModule: ServerModule = {
   routes: messageRoutes,
   eventHandlers: {
-    reservationChanged: storeEventMessage,
-    conditionReported: storeEventMessage,
+    reservationChanged: storeRequestMessage,
+    conditionReported: storeConditionMessage,
   },
 };

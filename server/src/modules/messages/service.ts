@@ -9,11 +9,11 @@ import {
   getPostSortKeys,
   type WithAuthorName,
 } from '../posts/postFields';
+import type {ReservationEvents} from '../reservations/events';
 import {
   getReservationDetails,
   requireReservationAccess,
 } from '../reservations/service';
-import type {ReservationRow} from '../reservations/tables';
 import {buildSignedUrl, referenceUploads} from '../uploads/service';
 import {insertMessage, selectMessagePage} from './queries';
 import type {MessageRow} from './tables';
@@ -44,11 +44,12 @@ async function storeMessage(
   reservationId: string,
   authorId: string,
   {text, imageUrls}: MessageContent,
+  imageField = 'imageUrls',
 ): Promise<MessageRow> {
   const uploadIds = await referenceUploads(context, {
     urls: imageUrls,
     purpose: 'message',
-    field: 'imageUrls',
+    field: imageField,
   });
   const message = {
     id: randomUUID(),
@@ -100,13 +101,11 @@ export async function postMessage(
   });
 }
 
-/** Publishes no messagePosted, because subscribers receive the event that carries message. */
-export async function storeEventMessage(
+// The two event handlers publish no messagePosted, because subscribers receive the event that carries message.
+
+export async function storeRequestMessage(
   context: ServiceContext,
-  {
-    reservation,
-    message,
-  }: {reservation: ReservationRow; message?: MessageContent},
+  {reservation, message}: ReservationEvents['reservationChanged'],
 ): Promise<void> {
   if (message) {
     await storeMessage(
@@ -114,6 +113,19 @@ export async function storeEventMessage(
       reservation.id,
       context.actorId ?? reservation.borrowerId,
       message,
+      'message.imageUrls',
     );
   }
+}
+
+export async function storeConditionMessage(
+  context: ServiceContext,
+  {reservation, message}: ReservationEvents['conditionReported'],
+): Promise<void> {
+  await storeMessage(
+    context,
+    reservation.id,
+    context.actorId ?? reservation.borrowerId,
+    message,
+  );
 }
