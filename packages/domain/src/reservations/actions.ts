@@ -15,7 +15,13 @@ export interface ActionContext {
   };
   item: {price: number | null; isArchived: boolean};
   /** The caller is the borrower, a manager, or both. */
-  access: {isOwn: boolean; isManager: boolean; canEditItem: boolean};
+  access: {
+    isOwn: boolean;
+    isManager: boolean;
+    canEditItem: boolean;
+    /** The borrower's membership has ended. They can still return the loan. */
+    isFormerMember: boolean;
+  };
   now: number;
 }
 
@@ -27,7 +33,7 @@ export function listReservationActions({
   now,
 }: ActionContext): ReservationAction[] {
   const {status, returnedAt, conditionNote} = reservation;
-  const canReserve = access.isOwn && !item.isArchived;
+  const canReserve = access.isOwn && !access.isFormerMember && !item.isArchived;
   const isExtensible = canApplyTransition('extend', status);
   const isFree = isFreeReservation(reservation, item);
   const isAllowed: Record<ReservationAction, boolean> = {
@@ -37,7 +43,7 @@ export function listReservationActions({
     confirm: access.isManager && canApplyTransition('confirm', status),
     reject: access.isManager && canApplyTransition('reject', status),
     cancel: canApplyTransition('cancel', status),
-    extend: isExtensible && isFree,
+    extend: isExtensible && isFree && !access.isFormerMember,
     reserveFollowOn: canReserve && isExtensible && !isFree,
     reserveAgain:
       canReserve && (status === 'returned' || status === 'cancelled'),

@@ -26,6 +26,10 @@ export function createConflictPredicate(
   };
   const timeline = buildTimeline(reduced);
   return reservation => {
+    // Its borrower has handed the item back, so the change takes nothing from them.
+    if (reservation.status === 'returned_pending') {
+      return false;
+    }
     const counted = getCountedInterval(reservation, reduced);
     const start = Math.max(counted.start, schedule.now);
     const {end} = counted;

@@ -27,7 +27,7 @@ function resolveEarlyStart(
   const {start} = getInterval(moved, item.timeZone);
   // An hourly fee is that of one day whatever its length; an added day changes any other fee.
   const keepsLimitsAndFee = reservation.isHourly
-    ? startDate === today
+    ? item.hourly && startDate === today
     : countPeriodDays(moved) <= item.maxDays &&
       isFreeReservation(reservation, item);
   if (

@@ -1,10 +1,5 @@
 import * as z from 'zod';
-import {
-  codeSchema,
-  createTextSchema,
-  dateSchema,
-  idSchema,
-} from '../common/fieldSchemas';
+import {codeSchema, dateSchema, idSchema} from '../common/fieldSchemas';
 import {pageQuerySchema} from '../common/pageSchemas';
 import {
   messageContentSchema,

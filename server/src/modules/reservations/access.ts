@@ -66,13 +66,18 @@ export function getReservationAccess(
   caller: Caller,
   reservation: ReservationRow,
 ): ActionContext['access'] {
+  const isManager = hasGroupPermission(
+    caller,
+    [reservation.groupId, reservation.ownerGroupId],
+    'manageLoans',
+  );
   return {
     isOwn: reservation.borrowerId === caller.actorId,
-    isManager: hasGroupPermission(
-      caller,
-      [reservation.groupId, reservation.ownerGroupId],
-      'manageLoans',
-    ),
+    isManager,
+    isFormerMember:
+      !isManager &&
+      reservation.borrowerMembershipId !== null &&
+      !findMembership(caller, reservation.groupId),
     canEditItem: hasGroupPermission(
       caller,
       reservation.ownerGroupId,

@@ -1,11 +1,18 @@
 import {
+  addDays,
+  createRefusal,
   createTransitionError,
+  DEFAULT_REPAIR_DAYS,
+  getLocalDate,
   type MessageContent,
+  type RepairInput,
   type ReservationAction,
 } from '@lendcrate/domain';
 import type {Caller} from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
 import {publishEvent} from '../../core/events';
+import {requireItemAdmin} from '../items/access';
+import {addBlockedRange} from '../items/blockedRangeService';
 import {convertToReservation} from './converters';
 import type {ReservationDetails} from './queries';
 import {updateReservation} from './writeQueries';
@@ -42,5 +49,38 @@ export async function reportCondition(
     item: locked.item,
     message,
   });
+  return {...locked, reservation};
+}
+
+/** Blocks the item of a condition report from today. Repeating it has no effect. */
+export async function blockForRepair(
+  context: ServiceContext,
+  caller: Caller,
+  locked: ReservationDetails,
+  input: RepairInput,
+): Promise<ReservationDetails> {
+  const {item} = locked;
+  requireItemAdmin(caller, [item.ownerGroupId]);
+  if (locked.reservation.repairBlockedAt) {
+    return locked;
+  }
+  requireAction(context, caller, locked, 'blockForRepair');
+  const now = context.clock.now();
+  const startDate = getLocalDate(now.getTime(), item.timeZone);
+  const endDate = input.endDate ?? addDays(startDate, DEFAULT_REPAIR_DAYS - 1);
+  if (endDate < startDate) {
+    throw createRefusal(
+      item,
+      'end_not_later',
+      `endDate ${endDate} precedes ${startDate}`,
+      {field: 'endDate'},
+    );
+  }
+  await addBlockedRange(context, item.id, {...input, startDate, endDate});
+  const reservation = await updateReservation(
+    context.db,
+    locked.reservation.id,
+    {repairBlockedAt: now},
+  );
   return {...locked, reservation};
 }

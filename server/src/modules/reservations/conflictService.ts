@@ -8,12 +8,8 @@ import type {ServiceContext} from '../../core/context';
 import {publishEvent} from '../../core/events';
 import {convertToState, getLocalPeriod} from './converters';
 import type {ReservationEventItem} from './events';
-import {
-  hasOpenReservations,
-  listOpenDetails,
-  type OpenReservationFilter,
-  type ReservationDetails,
-} from './queries';
+import {listOpenDetails, type ReservationDetails} from './queries';
+import {hasOpenReservations, type OpenReservationFilter} from './statusQueries';
 
 const MAX_LISTED_CONFLICTS = 100;
 

@@ -191,6 +191,18 @@ describe('non-members', () => {
     });
   });
 
+  it('can send the qrCode with a groupId that does not list the item', async () => {
+    const {group, item, buildInput} = await createLendingFixture(server, {
+      allowNonMembers: true,
+    });
+    const {id: groupId, admin: user} = await server.createGroup();
+    const input = buildInput({...buildDays(2), groupId, qrCode: item.qrCode});
+    expect((await user.post('/reservations/quote', input)).status).toBe(200);
+    expect((await user.post('/reservations', input)).body.groupId).toBe(
+      group.id,
+    );
+  });
+
   it('do not include a member who sends only the qrCode', async () => {
     const {member, item, createReservation} =
       await createLendingFixture(server);

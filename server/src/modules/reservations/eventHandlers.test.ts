@@ -37,6 +37,11 @@ it("cancels a removed member's upcoming reservations in that group and keeps the
     status: 'on_loan',
     borrowerName: 'Mina',
   });
+  expect((await fetchReservation(loan, member)).actions).toEqual(['return']);
+  expect(
+    (await requestAction(loan, 'extend', member, {endDate: loan.endDate}))
+      .status,
+  ).toBe(403);
   expect((await requestAction(loan, 'return', admin)).body.status).toBe(
     'returned',
   );

@@ -2,7 +2,8 @@ import {addGraceDays, canApplyTransition, DomainError} from '@lendcrate/domain';
 import type {EventHandlers} from '../../core/events';
 import {requireNoOpenReservations} from './conflictService';
 import {convertToState} from './converters';
-import {hasOpenReservations, listOpenDetails, listUpcomingIds} from './queries';
+import {listOpenDetails} from './queries';
+import {hasOpenReservations, listUpcomingIds} from './statusQueries';
 import {cancelLockedReservation, lockReservation} from './service';
 import {updateGraceIntervals} from './writeQueries';
 

@@ -2,8 +2,8 @@ import {
   canApplyTransition,
   convertToLocalPeriod,
   createTransitionError,
+  DomainError,
   getLoanStatus,
-  isFreeReservation,
   proposeExtendedPeriod,
   resolveExtendedEnd,
   type ExtensionOptions,
@@ -11,8 +11,12 @@ import {
 } from '@lendcrate/domain';
 import type {Caller} from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
-import {requireReservationAccess} from './access';
-import {convertToPeriodColumns, convertToState} from './converters';
+import {getReservationAccess, requireReservationAccess} from './access';
+import {
+  convertToPeriodColumns,
+  convertToReservation,
+  convertToState,
+} from './converters';
 import type {ReservationDetails} from './queries';
 import {
   getReservableWindow,
@@ -39,14 +43,11 @@ export async function getExtensionOptions(
   caller: Caller,
   reservationId: string,
 ): Promise<ExtensionOptions> {
-  const {reservation, item} = await getReservationDetails(
-    context,
-    reservationId,
-  );
+  const details = await getReservationDetails(context, reservationId);
+  const {reservation} = details;
   requireReservationAccess(caller, reservation);
   if (
-    !canApplyTransition('extend', reservation.status) ||
-    !isFreeReservation(reservation, item)
+    !convertToReservation(context, caller, details).actions.includes('extend')
   ) {
     return {longestPeriod: null};
   }
@@ -59,10 +60,17 @@ export async function getExtensionOptions(
 
 export async function extendReservation(
   context: ServiceContext,
+  caller: Caller,
   locked: ReservationDetails,
   loanEnd: LoanEnd,
 ): Promise<ReservationDetails> {
   const state = convertToState(locked.reservation);
+  if (getReservationAccess(caller, state).isFormerMember) {
+    throw new DomainError(
+      'forbidden',
+      `membershipId ${state.borrowerMembershipId} is revoked`,
+    );
+  }
   if (!canApplyTransition('extend', state.status)) {
     throw createTransitionError('extend', state);
   }

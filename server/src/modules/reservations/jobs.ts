@@ -1,6 +1,7 @@
 import type {ServiceContext} from '../../core/context';
 import {runTransaction} from '../../database/transaction';
-import {listExpiredIds, type ReservationDetails} from './queries';
+import type {ReservationDetails} from './queries';
+import {listExpiredIds} from './statusQueries';
 import {
   cancelLockedReservation,
   lockReservation,

@@ -1,7 +1,6 @@
 import {
   CHECKED_OUT_STATUSES,
   OPEN_STATUSES,
-  UPCOMING_STATUSES,
   type Interval,
 } from '@lendcrate/domain';
 import {
@@ -10,7 +9,6 @@ import {
   gt,
   inArray,
   lt,
-  lte,
   ne,
   not,
   or,
@@ -158,84 +156,6 @@ export function listCheckedOutDetails(
     buildStatusSql(CHECKED_OUT_STATUSES),
     or(...listScopeConditions({groupId})),
   );
-}
-
-/** In item id order, which is the lock order. */
-export function listUpcomingIds(
-  db: Database,
-  borrowerId: string,
-  membershipId: string,
-): Promise<{id: string}[]> {
-  return db
-    .select({id: reservations.id})
-    .from(reservations)
-    .where(
-      and(
-        eq(reservations.borrowerId, borrowerId),
-        eq(reservations.borrowerMembershipId, membershipId),
-        buildStatusSql(UPCOMING_STATUSES),
-      ),
-    )
-    .orderBy(reservations.itemId);
-}
-
-export type ExpiringStatus = 'pending_payment' | 'reserved' | 'on_loan';
-
-/** The reservations that are still in status at their payment deadline or their end. */
-export async function listExpiredIds(
-  db: Database,
-  status: ExpiringStatus,
-  now: Date,
-): Promise<string[]> {
-  const deadline =
-    status === 'pending_payment'
-      ? reservations.paymentDeadline
-      : reservations.endAt;
-  const rows = await db
-    .select({id: reservations.id})
-    .from(reservations)
-    .where(and(buildStatusSql([status]), lte(deadline, now)))
-    .orderBy(deadline);
-  return rows.map(row => row.id);
-}
-
-/** With itemId, groupId selects only the reservations that were made in that group. */
-export type OpenReservationFilter =
-  | ReservationScope
-  | {itemId: string; groupId?: string}
-  | {ownerGroupId: string};
-
-function listFilterConditions(
-  filter: OpenReservationFilter,
-): (SQL | undefined)[] {
-  if ('itemId' in filter) {
-    return [
-      and(
-        eq(reservations.itemId, filter.itemId),
-        filter.groupId ? eq(reservations.groupId, filter.groupId) : undefined,
-      ),
-    ];
-  }
-  if ('ownerGroupId' in filter) {
-    return listScopeConditions({groupId: filter.ownerGroupId}).map(condition =>
-      and(condition, eq(reservations.ownerGroupId, filter.ownerGroupId)),
-    );
-  }
-  return listScopeConditions(filter);
-}
-
-export async function hasOpenReservations(
-  db: Database,
-  filter: OpenReservationFilter,
-): Promise<boolean> {
-  const rows = await db
-    .select({id: reservations.id})
-    .from(reservations)
-    .where(
-      and(or(...listFilterConditions(filter)), buildStatusSql(OPEN_STATUSES)),
-    )
-    .limit(1);
-  return rows.length > 0;
 }
 
 /** The group's items that have code as their qrCode, or isbn13 as their ISBN. */

@@ -32,20 +32,31 @@ it('gives the last unit to exactly one of 200 concurrent requests across two pro
   const {admin, member, item, buildInput, createReservation} =
     await createLendingFixture(server, {stock: 3});
   await createReservation({...buildDays(9, 14), qty: 2});
-  const secondServer = await startServerProcess(server);
-  onTestFinished(() => secondServer.stop());
-  const clients = [admin, member].flatMap(client => [
-    client,
-    secondServer.connectClient(client),
-  ]);
-  const responses = await Promise.all(
-    Array.from({length: 200}, (_, index) =>
-      clients[index % clients.length].post(
-        '/reservations',
-        buildInput(buildDays(10 + (index % 3), 12)),
-      ),
-    ),
+  const processes = await Promise.all(
+    [0, 1].map(() => startServerProcess(server, {DATABASE_POOL_SIZE: '8'})),
   );
+  onTestFinished(() => Promise.all(processes.map(({stop}) => stop())));
+  const clients = [admin, member].flatMap(client =>
+    processes.map(({connectClient}) => connectClient(client)),
+  );
+  const sendTwentyRequests = () =>
+    Promise.all(
+      Array.from({length: 20}, (_, index) =>
+        clients[index % clients.length].post(
+          '/reservations',
+          buildInput(buildDays(10 + (index % 3), 12)),
+        ),
+      ),
+    );
+  // The lock is released at 10 waiters, more than one pool holds, so both processes have some.
+  const responses = (
+    await raceBehindRowLock(
+      server,
+      'items',
+      item.id,
+      Array(10).fill(sendTwentyRequests),
+    )
+  ).flat();
   expect(countStatuses(responses)).toEqual({201: 1, 409: 199});
   expect(
     await server.queryRows(

@@ -64,6 +64,7 @@ export async function rejectReturn(
     returnedAt: null,
     // The next return can have its own report; this one stays in the message thread.
     conditionNote: null,
+    repairBlockedAt: null,
   });
 }
 

@@ -92,16 +92,16 @@ export async function lockSchedule(
   return {...schedule, borrower, groupName};
 }
 
-/** lockSchedule with the caller as the borrower. Without a groupId of the caller's, that takes one more query. */
+/** lockSchedule with the caller as the borrower. Unless access has only a groupId, identifying them takes one more query. */
 export async function lockVisibleSchedule(
   context: ServiceContext,
   caller: Caller,
   access: LendingAccess & {itemId: string},
   window: Interval,
 ): Promise<LockedSchedule> {
-  const {itemId, groupId} = access;
+  const {itemId, groupId, qrCode} = access;
   const borrower =
-    groupId && hasGroupPermission(caller, groupId, 'borrow')
+    groupId && !qrCode && hasGroupPermission(caller, groupId, 'borrow')
       ? createBorrower(caller, groupId)
       : identifyBorrower(
           caller,

@@ -7,11 +7,8 @@ import type {ServiceContext} from '../../core/context';
 import {publishEvent} from '../../core/events';
 import type {ReservationChangeAction} from './events';
 import {lockReservedItem} from './lockQueries';
-import {
-  findReservationDetails,
-  listExpiredIds,
-  type ReservationDetails,
-} from './queries';
+import {findReservationDetails, type ReservationDetails} from './queries';
+import {listExpiredIds} from './statusQueries';
 import type {NewReservationRow} from './tables';
 import {updateReservation} from './writeQueries';
 

@@ -2,13 +2,14 @@ import {
   idParamsSchema,
   loanEndSchema,
   messageInputSchema,
+  repairInputSchema,
   reservationSchema,
   returnInputSchema,
 } from '@lendcrate/domain';
 import type * as z from 'zod';
 import {defineRoute, type Route, type RouteInput} from '../../http/defineRoute';
 import {requireManager, requireReservationAccess} from './access';
-import {reportCondition} from './conditionService';
+import {blockForRepair, reportCondition} from './conditionService';
 import {convertToReservation} from './converters';
 import {extendReservation} from './extensionService';
 import {getReservation} from './listService';
@@ -115,8 +116,8 @@ export const transitionRoutes = [
     summary: 'Extend a free reservation or loan',
     permission: 'session',
     body: loanEndSchema,
-    applyChange: ({context, body}, locked) =>
-      extendReservation(context, locked, body),
+    applyChange: ({context, caller, body}, locked) =>
+      extendReservation(context, caller, locked, body),
   }),
   defineChangeRoute({
     pathSegment: 'condition',
@@ -125,5 +126,13 @@ export const transitionRoutes = [
     body: messageInputSchema,
     applyChange: ({context, caller, body}, locked) =>
       reportCondition(context, caller, locked, body),
+  }),
+  defineChangeRoute({
+    pathSegment: 'block-for-repair',
+    summary: 'Block the item of a condition report from today',
+    permission: 'manageLoans',
+    body: repairInputSchema,
+    applyChange: ({context, caller, body}, locked) =>
+      blockForRepair(context, caller, locked, body),
   }),
 ];
