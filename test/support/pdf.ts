@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {createRequire} from 'node:module';
 import {PDFiumLibrary} from '@hyzyla/pdfium';
 import sharp from 'sharp';
 import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
@@ -7,7 +8,9 @@ import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
 prepareZXingModule({
   overrides: {
     wasmBinary: readFileSync(
-      require.resolve('zxing-wasm/reader/zxing_reader.wasm'),
+      createRequire(import.meta.url).resolve(
+        'zxing-wasm/reader/zxing_reader.wasm',
+      ),
     ),
   },
 });

@@ -1,3 +1,4 @@
 import type {ServerModule} from '../../core/serverModule';
+import {printingRoutes} from './routes';
 
-export const printingModule: ServerModule = {};
+export const printingModule: ServerModule = {routes: printingRoutes};

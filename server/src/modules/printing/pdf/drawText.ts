@@ -48,12 +48,10 @@ export function drawText(
     const unusedWidth = box.width - measureLine(line) * fontSize;
     let x = box.x + (style.isCentered ? unusedWidth / 2 : 0);
     for (const run of splitFontRuns(line)) {
-      document
-        .font(run.font.bytes)
-        .text(run.text, x, baseline, {
-          lineBreak: false,
-          baseline: 'alphabetic',
-        });
+      document.font(run.font.bytes).text(run.text, x, baseline, {
+        lineBreak: false,
+        baseline: 'alphabetic',
+      });
       x += document.widthOfString(run.text);
     }
   });
