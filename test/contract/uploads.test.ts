@@ -1,0 +1,70 @@
+import sharp from 'sharp';
+import {expect, it} from 'vitest';
+import {buildFileForm} from '../../dev/apiClient';
+import {buildErrorResponse, describeContract} from './describeContract';
+import {setUpGroup, signUpUser} from './publicApi';
+
+const png = await sharp({
+  create: {width: 40, height: 30, channels: 3, background: 'blue'},
+})
+  .png()
+  .toBuffer();
+
+const uploadFile = (client, purpose, content = png) =>
+  client.post('/uploads', buildFileForm('photo.png', content, {purpose}));
+
+describeContract('uploads and support', server => {
+  it('serves an uploaded item photo without credentials', async () => {
+    const group = await setUpGroup(server);
+    const {status, body} = await uploadFile(group.admin, 'item');
+    expect(status).toBe(201);
+
+    const {photoUrl} = await group.createItem({photoUrl: body.url});
+    const download = await server.anonymous.get(photoUrl);
+    expect(await sharp(download.body).metadata()).toMatchObject({
+      width: 40,
+      height: 30,
+    });
+  });
+
+  it('refuses a non-image, an unknown purpose and an anonymous caller', async () => {
+    const user = await signUpUser(server);
+    expect(await uploadFile(user, 'item', 'plain text')).toMatchObject(
+      buildErrorResponse(422, 'invalid_image'),
+    );
+    expect(await uploadFile(user, 'avatar')).toMatchObject(
+      buildErrorResponse(422, 'validation_failed'),
+    );
+    expect(await uploadFile(server.anonymous, 'item')).toMatchObject({
+      status: 401,
+    });
+  });
+
+  it("creates a support ticket that has a subject and only its author's screenshot", async () => {
+    const author = await signUpUser(server);
+    const otherUser = await signUpUser(server);
+    const {body: upload} = await uploadFile(author, 'support');
+    const ticket = {
+      subject: 'Scanner',
+      body: 'The preview is black.',
+      imageUrl: upload.url,
+    };
+
+    expect(await otherUser.post('/support', ticket)).toMatchObject(
+      buildErrorResponse(422, 'validation_failed', {
+        fieldErrors: {imageUrl: {code: 'invalid_upload'}},
+      }),
+    );
+    expect(
+      await author.post('/support', {...ticket, subject: ' '}),
+    ).toMatchObject(
+      buildErrorResponse(422, 'validation_failed', {
+        fieldErrors: {subject: {code: 'required'}},
+      }),
+    );
+    expect(await author.post('/support', ticket)).toMatchObject({
+      status: 201,
+      body: {id: expect.any(String)},
+    });
+  });
+});
