@@ -1,7 +1,8 @@
-import type {
-  DayAvailability,
-  DaySchedule,
-  ItemLending,
+import {
+  getMonthRange,
+  type DayAvailability,
+  type DaySchedule,
+  type ItemLending,
 } from '@lendcrate/domain';
 import {useQueries, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {
@@ -10,7 +11,6 @@ import {
   fetchItemLending,
   type ItemReference,
 } from '../services/lendingApi';
-import {getMonthRange} from '../utils/months';
 import {LOAN_REFETCH_INTERVAL_MS} from './useReservations';
 
 export function useItemLending(

@@ -1,10 +1,9 @@
-import {listDates} from '@lendcrate/domain';
+import {addMonths, getMonth, listDates} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatters} from '../../hooks/useFormatters';
 import {layoutStyles, spacing} from '../../theme';
-import {addMonths, getMonth} from '../../utils/months';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 

@@ -1,10 +1,9 @@
-import {countDays} from '@lendcrate/domain';
+import {getMonth, countDays} from '@lendcrate/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormatters} from '../../hooks/useFormatters';
 import {layoutStyles} from '../../theme';
-import {getMonth} from '../../utils/months';
 import type {DateRange} from './calendarContext';
 import {MonthCalendar, type MonthCalendarProps} from './MonthCalendar';
 import {Text} from './Text';
