@@ -8,8 +8,8 @@ import {fontSizes, layoutStyles, sizes, spacing, useColors} from '../../theme';
 import {Button} from '../common/Button';
 import {FieldMessage} from '../common/FieldMessage';
 import {useFieldStyles} from '../common/fieldStyles';
-import {InlineError} from '../common/InlineError';
 import {useDiscardGuard} from '../common/useDiscardGuard';
+import {SubmitError} from '../forms/SubmitError';
 
 const LINE_HEIGHT = 22;
 const MAX_VISIBLE_LINES = 5;
@@ -43,7 +43,7 @@ export function Composer({
   const isOnline = useIsOnline();
   const [isFocused, setIsFocused] = useState(false);
   const [contentHeight, setContentHeight] = useState<number>(sizes.touchTarget);
-  const {form, control, submit, isSubmitting, submitError} = useZodForm({
+  const {form, control, ...submission} = useZodForm({
     schema,
     defaultValues: {text: ''},
     onSubmit: handleSubmit,
@@ -94,13 +94,13 @@ export function Composer({
         <Button
           compact
           title={submitTitle}
-          loading={isSubmitting}
+          loading={submission.isSubmitting}
           disabled={!hasContent || !isOnline || isSubmitDisabled}
-          onPress={submit}
+          onPress={submission.submit}
         />
       </View>
       <FieldMessage error={fieldState.error?.message} />
-      <InlineError error={submitError} />
+      <SubmitError form={submission} />
     </View>
   );
 }

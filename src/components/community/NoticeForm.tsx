@@ -4,14 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useCreateNotice, useUpdateNotice} from '../../hooks/useNotices';
 import {useZodForm} from '../../hooks/useZodForm';
-import {Button} from '../common/Button';
-import {ButtonRow} from '../common/ButtonRow';
 import {Card} from '../common/Card';
 import {FormSwitchField} from '../common/FormSwitchField';
 import {FormTextField} from '../common/FormTextField';
-import {InlineError} from '../common/InlineError';
 import {useToast} from '../common/ToastProvider';
 import {useDiscardGuard} from '../common/useDiscardGuard';
+import {FormActions} from '../forms/FormActions';
 
 interface NoticeFormProps {
   groupId: string;
@@ -31,7 +29,7 @@ export function NoticeForm({
   const createNotice = useCreateNotice(groupId);
   const updateNotice = useUpdateNotice();
   const {title = '', body = '', pinned = false} = notice ?? {};
-  const {form, control, submit, isSubmitting, submitError} = useZodForm({
+  const zodForm = useZodForm({
     schema: noticeInputSchema,
     defaultValues: {title, body, pinned},
     async onSubmit(input) {
@@ -46,6 +44,7 @@ export function NoticeForm({
       onClose();
     },
   });
+  const {form, control} = zodForm;
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   return (
@@ -72,20 +71,12 @@ export function NoticeForm({
         label={t('community.notices.pin')}
         hint={t('community.notices.pinHint')}
       />
-      <InlineError error={submitError} />
-      <ButtonRow>
-        <Button
-          variant="outlined"
-          title={t('common.cancel')}
-          onPress={onClose}
-        />
-        <Button
-          title={t(notice ? 'common.save' : 'community.notices.post')}
-          loading={isSubmitting}
-          disabled={!isOnline}
-          onPress={submit}
-        />
-      </ButtonRow>
+      <FormActions
+        form={zodForm}
+        saveTitle={notice ? undefined : t('community.notices.post')}
+        isSaveDisabled={!isOnline}
+        onCancel={onClose}
+      />
     </Card>
   );
 }

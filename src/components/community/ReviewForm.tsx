@@ -7,13 +7,11 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useSaveReview, type FeedbackScope} from '../../hooks/useItemFeedback';
 import {useZodForm} from '../../hooks/useZodForm';
 import {layoutStyles} from '../../theme';
-import {Button} from '../common/Button';
-import {ButtonRow} from '../common/ButtonRow';
 import {Callout} from '../common/Callout';
 import {FormTextField} from '../common/FormTextField';
-import {InlineError} from '../common/InlineError';
 import {useToast} from '../common/ToastProvider';
 import {useDiscardGuard} from '../common/useDiscardGuard';
+import {FormActions} from '../forms/FormActions';
 import {RatingField} from './RatingField';
 
 interface ReviewFormProps extends FeedbackScope {
@@ -32,7 +30,7 @@ export function ReviewForm({
   const showToast = useToast();
   const isOnline = useIsOnline();
   const saveReview = useSaveReview(itemId);
-  const {form, control, submit, isSubmitting, submitError} = useZodForm({
+  const zodForm = useZodForm({
     schema: reviewInputSchema,
     defaultValues: {
       groupId,
@@ -45,6 +43,7 @@ export function ReviewForm({
       onClose();
     },
   });
+  const {form, control} = zodForm;
   useDiscardGuard(form.formState.isDirty);
 
   return (
@@ -69,20 +68,12 @@ export function ReviewForm({
         label={t('community.reviews.text')}
         multiline
       />
-      <InlineError error={submitError} />
-      <ButtonRow>
-        <Button
-          variant="outlined"
-          title={t('common.cancel')}
-          onPress={onClose}
-        />
-        <Button
-          title={t('community.reviews.save')}
-          loading={isSubmitting}
-          disabled={!isOnline}
-          onPress={submit}
-        />
-      </ButtonRow>
+      <FormActions
+        form={zodForm}
+        saveTitle={t('community.reviews.save')}
+        isSaveDisabled={!isOnline}
+        onCancel={onClose}
+      />
     </View>
   );
 }

@@ -7,13 +7,11 @@ import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useZodForm} from '../../hooks/useZodForm';
-import {Button} from '../common/Button';
-import {ButtonRow} from '../common/ButtonRow';
 import {Card} from '../common/Card';
 import {FormTextField} from '../common/FormTextField';
-import {InlineError} from '../common/InlineError';
 import {Text} from '../common/Text';
 import {useDiscardGuard} from '../common/useDiscardGuard';
+import {FormActions} from '../forms/FormActions';
 import {ImageField} from '../images/ImageField';
 
 interface SupportFormProps {
@@ -31,11 +29,12 @@ export function SupportForm({
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const [isUploading, setIsUploading] = useState(false);
-  const {form, control, submit, isSubmitting, submitError} = useZodForm({
+  const zodForm = useZodForm({
     schema: supportTicketInputSchema,
     defaultValues: {subject: '', body: '', imageUrl: null},
     onSubmit,
   });
+  const {form, control} = zodForm;
   useDiscardGuard(form.formState.isDirty);
 
   return (
@@ -74,20 +73,12 @@ export function SupportForm({
           />
         )}
       />
-      <InlineError error={submitError} />
-      <ButtonRow>
-        <Button
-          variant="outlined"
-          title={t('common.cancel')}
-          onPress={onCancel}
-        />
-        <Button
-          title={t('community.support.send')}
-          loading={isSubmitting}
-          disabled={!isOnline || isUploading}
-          onPress={submit}
-        />
-      </ButtonRow>
+      <FormActions
+        form={zodForm}
+        saveTitle={t('community.support.send')}
+        isSaveDisabled={!isOnline || isUploading}
+        onCancel={onCancel}
+      />
     </Card>
   );
 }

@@ -1,0 +1,56 @@
+import {MAX_UPLOAD_BYTES} from '@lendcrate/domain';
+import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
+import {buildImageFile, expectImageWidth, pickImages} from './images';
+
+test('Support on Home mails a ticket with a screenshot, after refusing invalid input', async ({
+  page,
+  server,
+}) => {
+  const group = await server.createGroup();
+  const getButton = name => page.getByRole('button', {name, exact: true});
+  const imageField = page.getByRole('group', {name: 'Screenshot'});
+  const screenshot = await buildImageFile();
+  await openAs(page, group.admin, `groups/${group.id}`);
+  await getButton('Support').click();
+
+  await getButton('Send').click();
+  await expect(page.getByText('This is required.')).toHaveCount(2);
+  await page
+    .getByRole('textbox', {name: 'Subject'})
+    .fill('The scanner stays dark');
+  await page
+    .getByRole('textbox', {name: 'What happened?'})
+    .fill('The preview is black.');
+
+  await pickImages(page, {...screenshot, buffer: Buffer.from('not an image')});
+  await expect(imageField.getByRole('alert')).toContainText(
+    'isn’t a photo we can read',
+  );
+  await pickImages(page, {
+    ...screenshot,
+    buffer: Buffer.alloc(MAX_UPLOAD_BYTES + 1),
+  });
+  await expect(imageField.getByRole('alert')).toContainText('up to 15 MB');
+
+  await page.route('**/uploads', route => route.abort(), {times: 1});
+  await pickImages(page, screenshot);
+  await getButton('Retry').click();
+  await getButton('Remove photo 1').click();
+  await pickImages(page, screenshot);
+  await expectImageWidth(getButton('View photo 1'), 400);
+  await expect(getButton('Add photo')).toBeHidden();
+  await expectNoAxeViolations(page);
+
+  await getButton('Send').click();
+  await expect(
+    page.getByRole('heading', {name: 'Your message was sent'}),
+  ).toBeVisible();
+  const [mail] = await server.listMails(server.context.config.supportEmail);
+  expect(mail).toMatchObject({
+    subject: '[Lendcrate support] The scanner stays dark',
+    text: expect.stringContaining('The preview is black.'),
+    attachmentNames: ['screenshot.jpg'],
+  });
+  await getButton('Done').click();
+  await expect(page.getByRole('tab', {name: 'Film club'})).toBeVisible();
+});
