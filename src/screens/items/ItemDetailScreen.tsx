@@ -1,3 +1,26 @@
-export default function ItemDetailScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {PageContainer} from '../../components/common/PageContainer';
+import {QueryState} from '../../components/common/QueryState';
+import {ItemDetails} from '../../components/items/detail/ItemDetails';
+import {useItem} from '../../hooks/useItems';
+import {useRefetchActiveQueries} from '../../hooks/useRefetchActiveQueries';
+import type {ScreenProps} from '../../navigation/types';
+import {useIsWideLayout} from '../../theme';
+
+export default function ItemDetailScreen({
+  route,
+}: ScreenProps<'ItemDetail'>): ReactElement {
+  const {itemId, groupId, qrCode} = route.params;
+  const query = useItem(itemId, qrCode);
+  const isWideLayout = useIsWideLayout();
+  const refetchActiveQueries = useRefetchActiveQueries();
+  return (
+    <PageContainer
+      wide={isWideLayout && !query.data?.archivedAt}
+      onRefresh={refetchActiveQueries}>
+      <QueryState query={query}>
+        {item => <ItemDetails item={item} preferredGroupId={groupId} />}
+      </QueryState>
+    </PageContainer>
+  );
 }

@@ -1,6 +1,5 @@
 export const itemErrorStatuses = {
   item_archived: 409,
-  currency_locked: 409,
   folder_limit_reached: 409,
   blocked_range_limit_reached: 409,
 } as const;

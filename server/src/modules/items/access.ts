@@ -21,8 +21,13 @@ export interface ItemAccessOptions {
   includeArchived?: boolean;
 }
 
-export interface ItemAccess {
-  item: ItemWithGroups;
+type AccessFields = Pick<
+  ItemWithGroups,
+  'groupIds' | 'ownerGroupId' | 'allowNonMembers' | 'archivedAt' | 'qrCode'
+>;
+
+export interface ItemAccess<Item = ItemWithGroups> {
+  item: Item;
   /** The membership's group, or the owner group for a non-member. */
   groupId: string;
   membership: CallerMembership | null;
@@ -42,11 +47,11 @@ export async function requireItemAccess(
   );
 }
 
-export function findItemAccess(
+export function findItemAccess<Item extends AccessFields>(
   caller: Caller,
-  item: ItemWithGroups,
+  item: Item,
   {groupId, qrCode, includeArchived}: ItemAccessOptions,
-): ItemAccess | undefined {
+): ItemAccess<Item> | undefined {
   const [membership] = item.groupIds
     .filter(id => groupId === undefined || id === groupId)
     .flatMap(id => findMembership(caller, id) ?? []);

@@ -2,6 +2,7 @@ import {
   DomainError,
   getDayInterval,
   getDayPeriod,
+  getLocalDate,
   ITEM_LIMITS,
   createFieldError,
   requireFound,
@@ -10,6 +11,7 @@ import {
   type BlockedRangeInput,
 } from '@lendcrate/domain';
 import type {ServiceContext} from '../../core/context';
+import {getGroupRow} from '../groups/groupRowService';
 import {
   checkReservationConflicts,
   type ItemReduction,
@@ -183,4 +185,13 @@ export async function replaceBlockedRanges(
     await insertRanges(context, item, addedDates);
   }
   return addedDates.map(dates => buildReduction(item, dates));
+}
+
+/** The first date that is worth blocking for an item of groupId. */
+export async function getGroupToday(
+  context: ServiceContext,
+  groupId: string,
+): Promise<string> {
+  const {timeZone} = await getGroupRow(context, groupId);
+  return getLocalDate(context.clock.now().getTime(), timeZone);
 }

@@ -13,6 +13,7 @@ import {
 } from '@lendcrate/domain';
 import * as z from 'zod';
 import {defineRoute, type Route} from '../../http/defineRoute';
+import {getGroupToday} from './blockedRangeService';
 import {getItem, getItemByCode, getItemByIsbn} from './detailService';
 import {listArchivedItems, listHashtags, listItems} from './listService';
 
@@ -86,5 +87,17 @@ export const itemReadRoutes: Route[] = [
     response: itemSchema,
     handle: ({context, caller, params, query}) =>
       getItem(context, caller, params.id, query.qrCode),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/groups/:id/today',
+    summary: "Get the current date in a group's time zone",
+    permission: 'viewGroup',
+    params: idParamsSchema,
+    response: itemSchema.pick({today: true}),
+    getGroupId: ({params}) => params.id,
+    handle: async ({context, params}) => ({
+      today: await getGroupToday(context, params.id),
+    }),
   }),
 ];

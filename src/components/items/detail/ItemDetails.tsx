@@ -1,0 +1,76 @@
+import {hasPermission, type Item} from '@lendcrate/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useActiveGroup} from '../../../context/ActiveGroupContext';
+import {useGroup} from '../../../hooks/useGroups';
+import {spacing, useIsWideLayout} from '../../../theme';
+import {ItemFeedback} from '../../community/ItemFeedback';
+import {ItemCalendar} from '../../loans/ItemCalendar';
+import {ItemLoanActions} from '../../loans/ItemLoanActions';
+import {ItemAboutCard} from './ItemAboutCard';
+import {ItemSummaryCard} from './ItemSummaryCard';
+import {SharedItemCard} from './SharedItemCard';
+
+interface ItemDetailsProps {
+  item: Item;
+  /** Ignored unless that group lists the item. */
+  preferredGroupId?: string;
+}
+
+export function ItemDetails({
+  item,
+  preferredGroupId,
+}: ItemDetailsProps): ReactElement {
+  const isWideLayout = useIsWideLayout();
+  const {activeGroup} = useActiveGroup();
+  const groupId =
+    [preferredGroupId, activeGroup?.id].find(
+      id => id && item.groupIds.includes(id),
+    ) ?? item.groupIds[0];
+  const group = useGroup(groupId);
+  const isListed = item.archivedAt === null;
+  const access = groupId
+    ? {itemId: item.id, groupId}
+    : {itemId: item.id, qrCode: item.qrCode};
+
+  const summary = <ItemSummaryCard item={item} group={group} />;
+  const about = <ItemAboutCard item={item} groupId={groupId} />;
+  const loanActions = isListed && <ItemLoanActions {...access} />;
+  const calendar = isListed && <ItemCalendar {...access} />;
+  const groupSections = group && (
+    <>
+      {group.id !== item.ownerGroupId &&
+        hasPermission(group.role, 'manageItems') && (
+          <SharedItemCard item={item} group={group} />
+        )}
+      {isListed && <ItemFeedback itemId={item.id} groupId={group.id} />}
+    </>
+  );
+
+  return isWideLayout && isListed ? (
+    <View style={styles.columns}>
+      <View style={styles.column}>
+        {summary}
+        {about}
+        {groupSections}
+      </View>
+      <View style={styles.column}>
+        {loanActions}
+        {calendar}
+      </View>
+    </View>
+  ) : (
+    <>
+      {summary}
+      {loanActions}
+      {about}
+      {calendar}
+      {groupSections}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
+  column: {flex: 1, gap: spacing.md},
+});
