@@ -119,6 +119,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}) {
     }),
     openExternalUrl: jest.fn(async () => {}),
     openAppSettings: jest.fn(async () => {}),
+    reloadApp: null,
     ...overrides,
   };
   return {

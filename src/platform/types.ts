@@ -193,4 +193,6 @@ export interface PlatformAdapters {
   openExternalUrl(url: string): Promise<void>;
   /** Opens the app's page in the system settings. null in a browser. */
   openAppSettings: (() => Promise<void>) | null;
+  /** Reloads the page, which is how a browser retries a failed dynamic import. null on a phone. */
+  reloadApp: (() => void) | null;
 }

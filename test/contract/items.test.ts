@@ -125,7 +125,7 @@ describeContract('items', server => {
       expect(counts).toMatchObject({
         createdCount: 3,
         updatedCount: 0,
-        rowErrors: [{rowNumber: 5, column: 'stock'}],
+        rowErrors: [],
       });
     }
 

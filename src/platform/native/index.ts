@@ -33,4 +33,5 @@ export const nativeAdapters: PlatformAdapters = {
   getDeviceLocale,
   openExternalUrl: url => Linking.openURL(url),
   openAppSettings: () => Linking.openSettings(),
+  reloadApp: null,
 };

@@ -28,4 +28,5 @@ export const webAdapters: PlatformAdapters = {
   getDeviceLocale,
   openExternalUrl: async url => location.assign(url),
   openAppSettings: null,
+  reloadApp: () => location.reload(),
 };
