@@ -23,7 +23,11 @@ export function RootStack(): ReactElement {
       screenOptions={{
         headerStyle: {backgroundColor: colors.primaryFill},
         headerTintColor: colors.onPrimary,
-        headerTitleStyle: {fontWeight: 'bold', fontSize: fontSizes.title},
+        headerTitleStyle: {
+          fontFamily: Platform.select({web: 'System'}),
+          fontWeight: 'bold',
+          fontSize: fontSizes.title,
+        },
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',
         // The menu would skip the confirmation of a form with unsaved changes.

@@ -5,9 +5,11 @@ import type {RouteName, RouteTarget} from './types';
 /** Routes that a QR code opens. They belong to whoever signs in next, not to the current user. */
 const CODE_ROUTE_NAMES: RouteName[] = ['CardSignIn', 'ItemCode', 'JoinGroup'];
 
-/** Home is under every other screen, so that there is always a way back. */
+const ROOT_ROUTE_NAMES: RouteName[] = ['GroupPicker', 'Home', 'SignIn'];
+
+/** Puts Home under every screen that is not a root, so that there is always a way back. */
 export function buildStack(target: RouteTarget | null): RouteTarget[] {
-  if (target?.name === 'Home' || target?.name === 'SignIn') {
+  if (target && ROOT_ROUTE_NAMES.includes(target.name)) {
     return [target];
   }
   return target ? [{name: 'Home'}, target] : [{name: 'Home'}];

@@ -1,14 +1,17 @@
 import {transformAsync} from '@babel/core';
 import type {Plugin} from 'vite';
 
-/** Runs the worklets Babel plugin, as Metro does. Without it gesture callbacks never fire. */
+/**
+ * Runs the worklets Babel plugin over the libraries that call Reanimated's hooks.
+ * Without it those hooks have no dependencies and never update.
+ */
 export function compileWorklets(): Plugin {
   return {
     name: 'lendcrate:worklets',
     transform: {
       filter: {
-        id: /node_modules\/react-native-(gesture-handler|reanimated|worklets|zoom-toolkit)\/.*\.js$/,
-        code: /worklet|useAnimated|useDerivedValue|Gesture|with(Timing|Spring|Decay)/,
+        id: /node_modules\/react-native-(gesture-handler|zoom-toolkit)\/.*\.js$/,
+        code: /['"]worklet['"]|react-native-reanimated/,
       },
       async handler(code, id) {
         const result = await transformAsync(code, {

@@ -1,0 +1,40 @@
+import type {Plugin} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
+import {colorsByMode} from '../../src/theme/tokens.ts';
+
+/** Emits the web app manifest and a service worker that caches the build's files and no API response. */
+export function buildInstallableApp(): Plugin[] {
+  return VitePWA({
+    registerType: 'autoUpdate',
+    injectRegister: false,
+    includeManifestIcons: false,
+    manifest: {
+      name: 'Lendcrate',
+      short_name: 'Lendcrate',
+      description:
+        'Equipment and book lending for workplaces, clubs and classrooms',
+      display: 'standalone',
+      theme_color: colorsByMode.light.primaryFill,
+      background_color: colorsByMode.light.page,
+      icons: [
+        {src: 'icon-192.png', sizes: '192x192', type: 'image/png'},
+        {src: 'icon-512.png', sizes: '512x512', type: 'image/png'},
+        {
+          src: 'icon-maskable-512.png',
+          sizes: '512x512',
+          type: 'image/png',
+          purpose: 'maskable',
+        },
+      ],
+    },
+    workbox: {
+      globPatterns: [
+        'index.html',
+        'favicon.svg',
+        'assets/*.{js,css,png,woff2,wasm}',
+      ],
+      skipWaiting: true,
+      clientsClaim: true,
+    },
+  });
+}
