@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
-import {mergeIsbnEntries, parseIsbnList} from './isbnBatch';
+import {convertToIsbn13} from '../books/isbn';
+import {addIsbnsToBatch, mergeIsbnEntries, parseIsbnList} from './isbnBatch';
 
 describe('parseIsbnList', () => {
   it.each([
@@ -42,5 +43,21 @@ describe('mergeIsbnEntries', () => {
       {isbn: '080442957X', copyCount: 3, name: 'Handbook'},
       {isbn: '9780306406157', copyCount: 1},
     ]);
+  });
+});
+
+describe('addIsbnsToBatch', () => {
+  it('accepts copies but no new book when the batch is full', () => {
+    const isbns = Array.from({length: 999}, (_, index) =>
+      convertToIsbn13(String(123_456_000 + index)),
+    );
+    const {entries} = addIsbnsToBatch([], ['080442957X', ...isbns].join('\n'));
+    const addition = addIsbnsToBatch(entries, '9780804429573 9780306406157');
+    expect(addition.entries).toHaveLength(1000);
+    expect(addition.entries[0]).toEqual({isbn: '080442957X', copyCount: 2});
+    expect(addition).toMatchObject({
+      lastIsbn: '080442957X',
+      rejected: [{text: '9780306406157', error: {code: 'isbn_batch_full'}}],
+    });
   });
 });

@@ -1,7 +1,8 @@
 import {convertToIsbn13} from '../books/isbn';
 import type {FieldError} from '../common/errors';
 import {parseIsbnCell} from './isbnCells';
-import type {IsbnEntry} from './schemas';
+import {IMPORT_LIMITS} from './limits';
+import type {IsbnEntry, IsbnMatch} from './schemas';
 
 export interface RejectedIsbn {
   text: string;
@@ -59,4 +60,77 @@ export function mergeIsbnEntries(entries: readonly IsbnEntry[]): IsbnEntry[] {
     );
   }
   return [...entriesByIsbn13.values()];
+}
+
+export interface IsbnAddition {
+  entries: IsbnEntry[];
+  /** The ISBN of the entry that received the last copy. */
+  lastIsbn?: string;
+  rejected: RejectedIsbn[];
+}
+
+/** Adds one copy for each ISBN in text. New books beyond IMPORT_LIMITS.isbnCount are rejected. */
+export function addIsbnsToBatch(
+  entries: readonly IsbnEntry[],
+  text: string,
+): IsbnAddition {
+  const maximum = IMPORT_LIMITS.isbnCount;
+  const {isbns, rejected} = parseIsbnList(text);
+  const entryIsbns = new Map(
+    entries.map(({isbn}) => [convertToIsbn13(isbn), isbn]),
+  );
+  const copies: IsbnEntry[] = [];
+  for (const addedIsbn of isbns) {
+    const isbn13 = convertToIsbn13(addedIsbn);
+    if (entryIsbns.has(isbn13) || entryIsbns.size < maximum) {
+      const isbn = entryIsbns.get(isbn13) ?? addedIsbn;
+      entryIsbns.set(isbn13, isbn);
+      copies.push({isbn, copyCount: 1});
+    } else {
+      rejected.push({
+        text: addedIsbn,
+        error: {
+          code: 'isbn_batch_full',
+          message: `The batch already has ${maximum} entries`,
+          details: {maximum},
+        },
+      });
+    }
+  }
+  return {
+    entries: mergeIsbnEntries([...entries, ...copies]),
+    lastIsbn: copies.pop()?.isbn,
+    rejected,
+  };
+}
+
+/** pendingCount counts the entries that have not been looked up. */
+export type IsbnOutcomeCounts = Record<
+  'newCount' | 'ownedCount' | 'untitledCount' | 'pendingCount',
+  number
+>;
+
+export function countIsbnOutcomes(
+  entries: readonly IsbnEntry[],
+  matchesByIsbn?: ReadonlyMap<string, IsbnMatch>,
+): IsbnOutcomeCounts {
+  const counts = {
+    newCount: 0,
+    ownedCount: 0,
+    untitledCount: 0,
+    pendingCount: 0,
+  };
+  for (const {isbn, name} of entries) {
+    const match = matchesByIsbn?.get(isbn);
+    if (!match) {
+      counts.pendingCount++;
+    } else if (match.currentStock !== null) {
+      counts.ownedCount++;
+    } else if (match.name || name?.trim()) {
+      counts.newCount++;
+    } else {
+      counts.untitledCount++;
+    }
+  }
+  return counts;
 }

@@ -30,11 +30,7 @@ function buildTable(lines: string[], options = {}) {
     rowNumber: index + 1,
     cells: line.split('|'),
   }));
-  return readTable(
-    {sheets: [{name: null, rows}], hasFormulaErrors: false},
-    ITEM_TABLE_FORMAT,
-    options,
-  );
+  return readTable([{name: null, rows}], ITEM_TABLE_FORMAT, options);
 }
 
 function planLines(...lines: string[]) {

@@ -1,5 +1,7 @@
+export const IMPORT_FILE_MEGABYTES = 20;
+
 export const IMPORT_LIMITS = {
-  fileBytes: 20 * 1024 * 1024,
+  fileBytes: IMPORT_FILE_MEGABYTES * 1024 * 1024,
   /** The total size of a workbook's zip entries. */
   inflatedBytes: 64 * 1024 * 1024,
   /** Non-empty rows below the header. */

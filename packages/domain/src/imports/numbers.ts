@@ -11,6 +11,9 @@ const NUMBER_PATTERNS = [
   /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d*))?$/,
 ];
 
+/** A spreadsheet's scientific format, such as `1.25E+01`. */
+const EXPONENT_PATTERN = /^\d([.,]\d{1,15})?E[+-]\d{1,2}$/i;
+
 /** One separator before exactly three digits can be a decimal or a group separator. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
@@ -27,7 +30,9 @@ export function parseDecimal(
   const details = {value: text.trim().slice(0, MAX_NUMBER_LENGTH)};
 
   const separator = AMBIGUOUS_PATTERN.exec(digits)?.[1];
-  if (separator === ',' && fractionDigits === 0) {
+  if (EXPONENT_PATTERN.test(digits)) {
+    digits = String(Number(digits.replace(',', '.')));
+  } else if (separator === ',' && fractionDigits === 0) {
     digits = digits.replace(',', '');
   } else if (separator && !(separator === '.' && fractionDigits === 3)) {
     return createParseFailure(

@@ -71,8 +71,6 @@ export const importLayoutSchema = z.object({
   sheetNames: z.array(z.string()),
   sheetName: z.string().nullable(),
   headerRowNumber: z.int().nullable(),
-  /** true if the workbook has cells with a formula error, which are read as empty. */
-  hasFormulaErrors: z.boolean(),
   columns: z.array(
     z.object({
       /** Unique; the column's key in columnMapping. */
@@ -100,6 +98,8 @@ export type RowError = z.output<typeof rowErrorSchema>;
 
 const skippedRowsSchema = z.object({
   headers: z.array(z.string()),
+  /** The indexes of the columns that can name a row, in order of preference. */
+  identifyingIndexes: z.array(z.int()),
   /** rows[i] holds the cells of rowErrors[i]. */
   rows: z.array(z.array(z.string())),
 });
@@ -138,7 +138,6 @@ const itemImportPreviewSchema = z.object({
   pricedCount: z.int(),
   /** Open reservations that a lowered stock no longer covers. */
   conflicts: z.array(reservationConflictSchema),
-  skippedRows: skippedRowsSchema,
 });
 export type ItemImportPreview = z.output<typeof itemImportPreviewSchema>;
 
@@ -153,6 +152,7 @@ const importCountsSchema = z.object({
 export const itemImportResultSchema = importCountsSchema.extend({
   unchangedCount: z.int(),
   layout: importLayoutSchema,
+  skippedRows: skippedRowsSchema,
   /** Present in a dry run. */
   preview: itemImportPreviewSchema.optional(),
 });
@@ -162,12 +162,11 @@ export const cardImportResultSchema = z.object({
   createdCount: z.int(),
   rowErrors: z.array(rowErrorSchema),
   layout: importLayoutSchema,
+  skippedRows: skippedRowsSchema,
   /** Empty in a dry run. */
   cards: z.array(cardSchema),
   /** Present in a dry run. */
-  preview: z
-    .object({creates: z.array(namedRowSchema), skippedRows: skippedRowsSchema})
-    .optional(),
+  preview: z.object({creates: z.array(namedRowSchema)}).optional(),
 });
 export type CardImportResult = z.output<typeof cardImportResultSchema>;
 

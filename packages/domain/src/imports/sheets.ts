@@ -22,12 +22,6 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-export interface Spreadsheet {
-  sheets: Sheet[];
-  /** true if cells with a formula error were read as empty. */
-  hasFormulaErrors: boolean;
-}
-
 export interface HeaderMatch {
   /** The header's index in Sheet.rows. */
   rowIndex: number;

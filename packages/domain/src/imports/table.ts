@@ -3,12 +3,7 @@ import {buildHeaders, mapColumns, type ColumnMapping} from './columnMapping';
 import type {ImportField} from './fields';
 import {unescapeFormula} from './formulas';
 import type {ImportLayout, RowError, SkippedRows} from './schemas';
-import {
-  findHeaderRow,
-  selectSheet,
-  type SheetRow,
-  type Spreadsheet,
-} from './sheets';
+import {findHeaderRow, selectSheet, type SheetRow, type Sheet} from './sheets';
 import type {TableFormat} from './tableFormats';
 
 export interface TableOptions<Field extends ImportField = ImportField> {
@@ -21,6 +16,8 @@ export interface TableOptions<Field extends ImportField = ImportField> {
 export interface ImportTable<Field extends ImportField> {
   headers: string[];
   columnIndexes: ReadonlyMap<Field, number>;
+  /** The column indexes of the format's identifyingFields. */
+  identifyingIndexes: number[];
   /** The data rows. */
   rows: SheetRow[];
   layout: ImportLayout;
@@ -32,6 +29,11 @@ function countColumns(rows: SheetRow[]): number {
   return rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
 }
 
+/** Matches a horizontal rule, or the code fence around a pasted table. */
+function isSeparatorRow({cells}: SheetRow): boolean {
+  return cells.every(cell => /^([-=_`]{3,200})?$/.test(cell));
+}
+
 /** Printed and concatenated lists repeat their header. */
 function isSameRow(first: SheetRow, second: SheetRow): boolean {
   return (
@@ -40,9 +42,12 @@ function isSameRow(first: SheetRow, second: SheetRow): boolean {
   );
 }
 
-/** Locates the header and maps its columns. A missing_name_column error carries details.layout, from which a client can build a columnMapping. */
+/**
+ * Locates the header and maps its columns. The row limit and missing_name_column errors
+ * carry details.layout, so that a client can offer another sheet or columnMapping.
+ */
 export function readTable<Field extends ImportField>(
-  {sheets, hasFormulaErrors}: Spreadsheet,
+  sheets: Sheet[],
   format: TableFormat<Field>,
   {sheetName, columnMapping, hasHeader = true}: TableOptions<Field> = {},
 ): ImportTable<Field> {
@@ -52,14 +57,9 @@ export function readTable<Field extends ImportField>(
     : -1;
   const headerRow = sheet.rows[headerIndex];
   const bodyRows = sheet.rows.slice(headerIndex + 1);
-  if (bodyRows.length > format.maxRowCount) {
-    throw new DomainError(
-      format.rowLimitCode,
-      `The file has more than ${format.maxRowCount} rows; split it into smaller files`,
-      {details: {maximum: format.maxRowCount}},
-    );
-  }
-  const rows = bodyRows.filter(row => !headerRow || !isSameRow(row, headerRow));
+  const rows = bodyRows.filter(
+    row => !isSeparatorRow(row) && !(headerRow && isSameRow(row, headerRow)),
+  );
 
   const headers = buildHeaders(
     headerRow?.cells ?? [],
@@ -75,7 +75,6 @@ export function readTable<Field extends ImportField>(
     ),
     sheetName: sheet.name,
     headerRowNumber: headerRow?.rowNumber ?? null,
-    hasFormulaErrors,
     columns: headers.flatMap((header, columnIndex) => {
       const sampleRow = rows.find(row => row.cells[columnIndex]);
       const sample = sampleRow?.cells[columnIndex] ?? '';
@@ -89,14 +88,24 @@ export function readTable<Field extends ImportField>(
     }),
   };
 
-  if (!format.identifyingFields.some(field => columnIndexes.has(field))) {
+  if (bodyRows.length > format.maxRowCount) {
+    throw new DomainError(
+      format.rowLimitCode,
+      `The file has more than ${format.maxRowCount} rows; split it into smaller files`,
+      {details: {maximum: format.maxRowCount, layout}},
+    );
+  }
+  const identifyingIndexes = format.identifyingFields.flatMap(
+    field => columnIndexes.get(field) ?? [],
+  );
+  if (identifyingIndexes.length === 0) {
     throw new DomainError(
       'missing_name_column',
       `No column maps to ${format.identifyingFields.join(' or ')}; rename a header or send columnMapping`,
       {details: {layout}},
     );
   }
-  return {headers, columnIndexes, rows, layout};
+  return {headers, columnIndexes, identifyingIndexes, rows, layout};
 }
 
 /** Returns undefined if field has no column, and '' for a blank cell. */
@@ -142,6 +151,7 @@ export function collectSkippedRows(
   );
   return {
     headers: table.headers,
+    identifyingIndexes: table.identifyingIndexes,
     rows: rowErrors.map(({rowNumber}) =>
       (cellsByRowNumber.get(rowNumber) ?? []).map(unescapeFormula),
     ),

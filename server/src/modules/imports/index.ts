@@ -1,3 +1,4 @@
 import type {ServerModule} from '../../core/serverModule';
+import {importRoutes} from './routes';
 
-export const importsModule: ServerModule = {};
+export const importsModule: ServerModule = {routes: importRoutes};

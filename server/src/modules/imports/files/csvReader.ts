@@ -18,6 +18,7 @@ import {
 
 const DELIMITERS = [',', ';', '\t'];
 const SAMPLE_LENGTH = 64 * 1024;
+const SAMPLE_ROW_COUNT = 200;
 /** Excel reads this first line as the delimiter and does not show it as a row. */
 const DELIMITER_DECLARATION = /^"?sep=([,;\t])"?\n/i;
 
@@ -34,10 +35,13 @@ function decodeText(bytes: Buffer, encodingLabel: string): string {
   // Single-byte decoders map unassigned bytes to C1 control characters instead of U+FFFD.
   const garbledPattern =
     encoding === 'utf-8' ? /[\0\ufffd]/ : /[\0\ufffd\x80-\x9f]/;
-  if (garbledPattern.test(text)) {
+  const garbledCharacter = garbledPattern.exec(text)?.[0];
+  if (garbledCharacter) {
+    const cause =
+      garbledCharacter === '\0' ? 'a NUL character' : 'undecodable bytes';
     throw new DomainError(
       'invalid_encoding',
-      `The file is not valid ${encoding} text; send its encoding, such as windows-1252 or shift_jis, or save it as UTF-8`,
+      `The file has ${cause} when read as ${encoding}; send its encoding, such as windows-1252 or shift_jis, or save it as UTF-8`,
       {details: {encoding}},
     );
   }
@@ -66,6 +70,19 @@ function trimAndCheckSize(text: string): string {
   return text.slice(0, lastValueIndex + 1);
 }
 
+function parseSample(
+  text: string,
+  delimiter?: string,
+): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
+    delimiter,
+    delimitersToGuess: DELIMITERS,
+    newline: '\n',
+    preview: SAMPLE_ROW_COUNT,
+    skipEmptyLines: 'greedy',
+  });
+}
+
 /**
  * A title row or a one-column file can mislead papaparse's guess. It yields to a delimiter
  * under which the header names more fields, or fewer rows are wider than the header.
@@ -74,15 +91,8 @@ function selectDelimiter(
   text: string,
   format: TableFormat<ImportField>,
 ): string {
-  const parseSample = (delimiter?: string): Papa.ParseResult<string[]> =>
-    Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
-      delimiter,
-      delimitersToGuess: DELIMITERS,
-      newline: '\n',
-      skipEmptyLines: 'greedy',
-    });
   const scoreDelimiter = (delimiter: string): number => {
-    const rows = parseSample(delimiter).data.map((cells, index) => ({
+    const rows = parseSample(text, delimiter).data.map((cells, index) => ({
       rowNumber: index + 1,
       cells,
     }));
@@ -93,9 +103,22 @@ function selectDelimiter(
       .filter(({cells}) => cells.length > columnCount);
     return matchCount > 0 ? matchCount - widerRows.length / rows.length : 0;
   };
-  return [...new Set([parseSample().meta.delimiter, ...DELIMITERS])]
+  return [...new Set([parseSample(text).meta.delimiter, ...DELIMITERS])]
     .map(delimiter => ({delimiter, score: scoreDelimiter(delimiter)}))
     .reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
+}
+
+/** A quote opens a cell only directly after the delimiter, so in `a, "b, c"` the space must be part of it. */
+function includeTrailingSpace(text: string, delimiter: string): string {
+  const spacedDelimiter = `${delimiter} `;
+  const {data} = parseSample(text, spacedDelimiter);
+  const [header = []] = data;
+  const isSpaced =
+    text.includes(`${spacedDelimiter}"`) &&
+    header.length > 1 &&
+    !header.some(cell => cell.includes(delimiter)) &&
+    data.every(cells => cells.length === header.length);
+  return isSpaced ? spacedDelimiter : delimiter;
 }
 
 function parseRows(text: string, delimiter: string): SheetRow[] {
@@ -133,5 +156,6 @@ export function readCsvRows(
   const [declaration = '', declaredDelimiter] =
     DELIMITER_DECLARATION.exec(text) ?? [];
   const body = trimAndCheckSize(text.slice(declaration.length));
-  return parseRows(body, declaredDelimiter ?? selectDelimiter(body, format));
+  const delimiter = declaredDelimiter ?? selectDelimiter(body, format);
+  return parseRows(body, includeTrailingSpace(body, delimiter));
 }

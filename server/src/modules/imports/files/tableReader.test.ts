@@ -22,6 +22,16 @@ async function readRows(content, options = {}) {
 describe('CSV files', () => {
   it.each([
     [
+      'a space between the delimiter and a quote',
+      'name, notes\nTripod, "Carbon, tall"',
+      [[2, 'Tripod', 'Carbon, tall']],
+    ],
+    [
+      'code fences and a horizontal rule',
+      '```csv\nname,stock\n---,---\nA,1\n```',
+      [[4, 'A', '1']],
+    ],
+    [
       'semicolons with decimal commas',
       'name;price\nTripod;12,50',
       [[2, 'Tripod', '12,50']],
@@ -163,14 +173,17 @@ describe('workbooks', () => {
     expect(await readRows(dateWorkbook)).toEqual([[2, '2024-05-03']]);
   });
 
-  it('flags cells with a formula error', async () => {
+  it('reads a formula error as its text and not as a blank cell', async () => {
     const errorRowXml = '<row r="3"><c r="A3" t="e"><v>#N/A</v></c></row>';
-    const {layout} = await readItemTable(
+    const rows = await readRows(
       buildWorkbook({
         Items: buildRowsXml([['name'], ['Tripod']]) + errorRowXml,
       }),
     );
-    expect(layout.hasFormulaErrors).toBe(true);
+    expect(rows).toEqual([
+      [2, 'Tripod'],
+      [3, '#N/A'],
+    ]);
   });
 });
 

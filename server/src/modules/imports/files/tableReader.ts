@@ -3,7 +3,7 @@ import {
   readTable,
   type ImportField,
   type ImportTable,
-  type Spreadsheet,
+  type Sheet,
   type TableFormat,
   type TableOptions,
 } from '@lendcrate/domain';
@@ -15,11 +15,11 @@ const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 const ENCRYPTED_STREAM_NAME = Buffer.from('EncryptedPackage', 'utf16le');
 
-async function readSpreadsheet(
+async function readSheets(
   bytes: Buffer,
   format: TableFormat<ImportField>,
   encoding?: string,
-): Promise<Spreadsheet> {
+): Promise<Sheet[]> {
   switch (bytes.toString('hex', 0, 4)) {
     case ZIP_SIGNATURE:
       return readWorkbook(bytes);
@@ -34,10 +34,7 @@ async function readSpreadsheet(
             'The file is a legacy .xls workbook; save it as .xlsx or CSV',
           );
     default:
-      return {
-        sheets: [{name: null, rows: readCsvRows(bytes, format, encoding)}],
-        hasFormulaErrors: false,
-      };
+      return [{name: null, rows: readCsvRows(bytes, format, encoding)}];
   }
 }
 
@@ -47,6 +44,6 @@ export async function readImportTable<Field extends ImportField>(
   format: TableFormat<Field>,
   options: TableOptions<Field> & {encoding?: string} = {},
 ): Promise<ImportTable<Field>> {
-  const spreadsheet = await readSpreadsheet(bytes, format, options.encoding);
-  return readTable(spreadsheet, format, options);
+  const sheets = await readSheets(bytes, format, options.encoding);
+  return readTable(sheets, format, options);
 }

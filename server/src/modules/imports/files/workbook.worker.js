@@ -1,9 +1,17 @@
 import {Buffer} from 'node:buffer';
+import {TextDecoder} from 'node:util';
 import {parentPort, workerData} from 'node:worker_threads';
+import {unzipSync, zipSync} from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 
-const {bytes, maxBufferBytes, maxCellCount, maxRowCount, maxTextLength} =
-  workerData;
+const {
+  bytes,
+  hasFormulaErrors,
+  maxBufferBytes,
+  maxCellCount,
+  maxRowCount,
+  maxTextLength,
+} = workerData;
 
 // resourceLimits excludes buffers, and the reader also inflates entries that the zip's central directory omits.
 setInterval(() => {
@@ -12,18 +20,31 @@ setInterval(() => {
   }
 }, 20).unref();
 
-const sheets = (await readExcelFile(Buffer.from(bytes))).map(
-  ({sheet, data}) => ({
-    name: sheet,
-    rows: data
-      .flatMap((values, index) =>
-        values.some(value => value !== null)
-          ? {rowNumber: index + 1, values}
-          : [],
-      )
-      .slice(0, maxRowCount),
-  }),
+/** Retypes error cells such as #N/A as text, because the reader would return them as empty. */
+function retypeErrorCells(zipBytes) {
+  const entries = unzipSync(zipBytes);
+  for (const path of Object.keys(entries).filter(name =>
+    name.includes('worksheets/'),
+  )) {
+    const xml = new TextDecoder().decode(entries[path]);
+    entries[path] = Buffer.from(xml.replaceAll(' t="e"', ' t="str"'));
+  }
+  return zipSync(entries, {level: 0});
+}
+
+const workbook = Buffer.from(
+  hasFormulaErrors ? retypeErrorCells(bytes) : bytes,
 );
+const sheets = (await readExcelFile(workbook)).map(({sheet, data}) => ({
+  name: sheet,
+  rows: data
+    .flatMap((values, index) =>
+      values.some(value => value !== null)
+        ? {rowNumber: index + 1, values}
+        : [],
+    )
+    .slice(0, maxRowCount),
+}));
 
 // A shared string is copied once for each cell that uses it, so the message can be far larger than this heap.
 let cellCount = 0;

@@ -2,7 +2,7 @@ import {Worker} from 'node:worker_threads';
 import {
   IMPORT_LIMITS,
   normalizeLineBreaks,
-  type Spreadsheet,
+  type Sheet,
 } from '@lendcrate/domain';
 import {createSheetRow, MAX_CELL_COUNT, MAX_READ_ROW_COUNT} from './sheetRows';
 import {
@@ -26,12 +26,16 @@ const SIGNIFICANT_DIGIT_COUNT = 15;
 /** Settles when the last queued worker has exited. Workers run one at a time so that their heaps do not add up. */
 let workerQueue: Promise<unknown> = Promise.resolve();
 
-async function runWorker(bytes: Buffer): Promise<WorkerSheet[]> {
+async function runWorker(
+  bytes: Buffer,
+  hasFormulaErrors: boolean,
+): Promise<WorkerSheet[]> {
   const worker = new Worker(new URL('./workbook.worker.js', import.meta.url), {
     execArgv: [],
     resourceLimits: {maxOldGenerationSizeMb: WORKER_HEAP_MB},
     workerData: {
       bytes,
+      hasFormulaErrors,
       maxBufferBytes: 3 * IMPORT_LIMITS.inflatedBytes,
       maxCellCount: MAX_CELL_COUNT,
       maxRowCount: MAX_READ_ROW_COUNT,
@@ -72,16 +76,17 @@ function formatCellValue(value: CellValue): string {
     : normalizeLineBreaks(String(value ?? ''));
 }
 
-export async function readWorkbook(bytes: Buffer): Promise<Spreadsheet> {
+export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   const {hasFormulaErrors} = await inspectZip(bytes);
-  const workerResult = workerQueue.then(() => runWorker(bytes));
+  const workerResult = workerQueue.then(() =>
+    runWorker(bytes, hasFormulaErrors),
+  );
   workerQueue = Promise.allSettled([workerResult]).then(() => undefined);
-  const sheets = (await workerResult).map(({name, rows}) => ({
+  return (await workerResult).map(({name, rows}) => ({
     name,
     rows: rows.flatMap(
       ({rowNumber, values}) =>
         createSheetRow(rowNumber, values.map(formatCellValue)) ?? [],
     ),
   }));
-  return {sheets, hasFormulaErrors};
 }

@@ -7,7 +7,6 @@ import {
 } from './workbookErrors';
 
 export interface ZipInspection {
-  /** read-excel-file returns such cells as empty, so only the XML shows them. */
   hasFormulaErrors: boolean;
 }
 

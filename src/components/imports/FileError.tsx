@@ -1,0 +1,26 @@
+import {IMPORT_FILE_MEGABYTES} from '@lendcrate/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {hasErrorCode, isRetryableError} from '../../utils/ApiError';
+import {Callout} from '../common/Callout';
+import {InlineError} from '../common/InlineError';
+
+interface FileErrorProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** Offers a retry only if the same file could then be accepted. */
+export function FileError({error, onRetry}: FileErrorProps): ReactElement {
+  const {t} = useTranslation();
+  const canRetry =
+    isRetryableError(error) || hasErrorCode(error, 'rate_limited');
+  return hasErrorCode(error, 'payload_too_large') ? (
+    <Callout
+      tone="error"
+      message={t('imports.fileTooLarge', {megabytes: IMPORT_FILE_MEGABYTES})}
+    />
+  ) : (
+    <InlineError error={error} onRetry={canRetry ? onRetry : undefined} />
+  );
+}
