@@ -2,6 +2,7 @@ import {cardInputSchema, type CardInput} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useZodForm} from '../../hooks/useZodForm';
+import {isRetryableError} from '../../utils/ApiError';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
 import {FormTextField} from '../common/FormTextField';
@@ -43,7 +44,10 @@ export function CardLabelForm({
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      <InlineError error={submitError} onRetry={submit} />
+      <InlineError
+        error={submitError}
+        onRetry={isRetryableError(submitError) ? submit : undefined}
+      />
       <ButtonRow>
         <Button
           title={t('common.cancel')}

@@ -2,22 +2,20 @@ import {typedInvitationSchema} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useJoinGroup} from '../../hooks/useGroups';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useZodForm} from '../../hooks/useZodForm';
 import {openHome} from '../../navigation/navigationRef';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {SubmitButton} from '../app/SubmitButton';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {FormTextField} from '../common/FormTextField';
-import {InlineError} from '../common/InlineError';
 import {Text} from '../common/Text';
 
 export function InvitationForm(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const join = useJoinGroup();
-  const {control, submit, isSubmitting, submitError} = useZodForm({
+  const form = useZodForm({
     schema: typedInvitationSchema,
     defaultValues: {token: ''},
     onSubmit: async ({token}) => openHome((await join.mutateAsync(token)).id),
@@ -27,7 +25,7 @@ export function InvitationForm(): ReactElement {
     <Card title={t('cards.join.formTitle')}>
       <Text color="secondaryText">{t('cards.join.formHint')}</Text>
       <FormTextField
-        control={control}
+        control={form.control}
         name="token"
         label={t('cards.join.linkOrCode')}
         icon="link"
@@ -35,15 +33,9 @@ export function InvitationForm(): ReactElement {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
-      <InlineError error={submitError} onRetry={submit} />
-      <Button
-        title={t('cards.join.submit')}
-        loading={isSubmitting}
-        disabled={!isOnline}
-        onPress={submit}
-      />
+      <SubmitButton title={t('cards.join.submit')} form={form} />
       <Button
         title={t('cards.join.scan')}
         icon="qr-code-scanner"

@@ -6,7 +6,7 @@ import {useInvitationPreview} from '../../hooks/useInvitations';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {openHome} from '../../navigation/navigationRef';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {hasErrorCode} from '../../utils/ApiError';
+import {hasErrorCode, isRetryableError} from '../../utils/ApiError';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
 import {InlineError} from '../common/InlineError';
@@ -71,7 +71,10 @@ export function InvitationPrompt({token}: {token: string}): ReactElement {
         disabled: !isOnline,
         onPress: joinGroup,
       }}>
-      <InlineError error={join.error} onRetry={joinGroup} />
+      <InlineError
+        error={join.error}
+        onRetry={isRetryableError(join.error) ? joinGroup : undefined}
+      />
       <Button
         title={t('cards.join.decline')}
         variant="text"

@@ -17,7 +17,7 @@ export function MemberCapacityCard({
 }: MemberCapacityCardProps): ReactElement {
   const {t} = useTranslation();
   const isFull = memberCount >= memberLimit;
-  const title = t('cards.members.capacity', {memberCount, memberLimit});
+  const title = t('groups.manage.memberCount', {memberCount, memberLimit});
 
   return (
     <Card title={title}>

@@ -24,7 +24,7 @@ export function MemberRow({group, member}: MemberRowProps): ReactElement {
   const leave = useLeaveGroup();
   const {id: membershipId, displayName: name} = member;
   const isOwn = membershipId === group.membershipId;
-  const role = t(`cards.members.roles.${member.role}`);
+  const role = t(`groups.roles.${member.role}`);
   const roleAction = member.role === 'admin' ? 'demote' : 'promote';
   const removalAction = isOwn ? 'leave' : 'remove';
 

@@ -8,7 +8,6 @@ export const cards = {
   },
   qrCodeOf: 'QR code for {{name}}',
   members: {
-    capacity: '{{memberCount}} of {{memberLimit}} members',
     capacityHint: 'Admins, members and cards all count.',
     fullHint:
       'This group is full. Remove a member or revoke a card to make room.',
@@ -18,7 +17,6 @@ export const cards = {
     noCards:
       'No cards yet. A card lets someone borrow on a shared device without an account or email address.',
     importCards: 'Cards from a file',
-    roles: {admin: 'Admin', member: 'Member', card: 'Card'},
     ownRole: '{{role}} · You',
     promote: {
       action: 'Make {{name}} an admin',
@@ -138,7 +136,6 @@ export const cards = {
     chooseItems: 'Choose items',
     selectedCount_one: '{{count}} selected',
     selectedCount_other: '{{count}} selected',
-    deselect: 'Remove {{name}}',
     selectAll: 'Select all',
     selectNone: 'Select none',
     labelStock:

@@ -54,6 +54,7 @@ export const scan = {
       'You’re already signed in with this card. Scan an item next.',
     invalidToken:
       'No card has this code. Check it and try again. If it’s an invitation, sign in with your email address first.',
+    unknownToken: 'No card or invitation has this code. It may have expired.',
     serverRequired:
       'This phone has no server address yet. Scan the QR code itself, or go back and enter the address.',
     otherServer:

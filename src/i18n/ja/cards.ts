@@ -8,7 +8,6 @@ export const cards = {
   },
   qrCodeOf: '{{name}}のQRコード',
   members: {
-    capacity: 'メンバー {{memberCount}} / {{memberLimit}}人',
     capacityHint: '管理者、メンバー、カードの合計です。',
     fullHint:
       'このグループは満員です。メンバーを削除するか、カードを無効にすると空きができます。',
@@ -18,7 +17,6 @@ export const cards = {
     noCards:
       'カードはまだありません。カードがあれば、アカウントやメールアドレスがなくても共用端末で借りられます。',
     importCards: 'ファイルから発行',
-    roles: {admin: '管理者', member: 'メンバー', card: 'カード'},
     ownRole: '{{role}}・あなた',
     promote: {
       action: '{{name}}さんを管理者にする',
@@ -139,7 +137,6 @@ export const cards = {
     chooseItems: 'アイテムを選ぶ',
     selectedCount_one: '{{count}}件を選択中',
     selectedCount_other: '{{count}}件を選択中',
-    deselect: '{{name}}を外す',
     selectAll: 'すべて選択',
     selectNone: '選択を解除',
     labelStock:
