@@ -42,14 +42,13 @@ export async function startRuntime(
   const queue = await startQueue(context, queueOptions);
   const scheduler = startScheduler(context);
 
-  return {
-    context,
-    scheduler,
-    async stop() {
-      await scheduler.stop();
-      await queue.stop();
-      gateways.mailer.close();
-      await Promise.all([requestPool.end(), queuePool.end()]);
-    },
-  };
+  async function stopRuntime(): Promise<void> {
+    await scheduler.stop();
+    await queue.stop();
+    gateways.mailer.close();
+    await Promise.all([requestPool.end(), queuePool.end()]);
+  }
+
+  let shutdown: Promise<void> | undefined;
+  return {context, scheduler, stop: () => (shutdown ??= stopRuntime())};
 }
