@@ -17,6 +17,8 @@ export interface Mailbox {
   smtpUrl: string;
   /** Newest first. */
   listMails(to?: string): ReceivedMail[];
+  /** The code in the newest sign-in mail to that address. */
+  findSignInCode(to: string): string | undefined;
   /** While false, every connection is refused with 421. */
   setAvailable(isAvailable: boolean): void;
   stop(): Promise<void>;
@@ -66,6 +68,14 @@ export async function startMailbox(): Promise<Mailbox> {
     smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     listMails: to =>
       mails.filter(mail => !to || mail.to === to.toLowerCase()).reverse(),
+    findSignInCode: to =>
+      mails
+        .filter(
+          mail =>
+            mail.to === to.toLowerCase() && !mail.headers['list-unsubscribe'],
+        )
+        .at(-1)
+        ?.text.match(/\d{6}/)?.[0],
     setAvailable(isAvailable) {
       isAccepting = isAvailable;
     },

@@ -64,8 +64,8 @@ export async function startTestServer({environment = {}, ...options} = {}) {
     },
 
     async readSignInCode(email: string) {
-      const [mail] = await listMails(email);
-      return /\d{6}/.exec(mail.text)[0];
+      await waitForIdleQueue(runtime);
+      return mailbox.findSignInCode(email);
     },
 
     async queryRows(text: string, values?: unknown[]) {

@@ -10,6 +10,7 @@ import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {BorderedRow} from '../common/BorderedRow';
 import type {IconName} from '../common/Icon';
 import {StatusBadge} from '../common/StatusBadge';
+import {getWaitlistReserveParams} from '../loans/reserveParams';
 
 const iconsByCategory: Record<EmailCategory, IconName> = {
   reminders: 'alarm',
@@ -42,7 +43,7 @@ export function NotificationRow({
     if (reservationId) {
       navigation.navigate('Reservation', {reservationId});
     } else if (waitlistEntry) {
-      navigation.navigate('Reserve', {itemId: waitlistEntry.itemId});
+      navigation.navigate('Reserve', getWaitlistReserveParams(waitlistEntry));
     } else if (groupId) {
       navigation.navigate('GroupSettings', {groupId});
     }
