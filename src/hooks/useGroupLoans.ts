@@ -12,6 +12,7 @@ import {
   lendItem,
   returnScannedItem,
 } from '../services/groupLoansApi';
+import {applyTransition} from '../services/reservationsApi';
 import {useApiMutation, type ApiMutation} from './useApiMutation';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 import {
@@ -58,5 +59,15 @@ export function useScannedReturn(
   return useApiMutation({
     mutationFn: (code: string) => returnScannedItem(groupId, code),
     invalidates: loanQueryKeys,
+  });
+}
+
+/** Takes a loan to returned. A repeated return has no effect, so this also confirms a pending one. */
+export function useReceiveReturn(): ApiMutation<Reservation, Reservation> {
+  return useReservationMutation(async ({id: reservationId}) => {
+    const loan = await applyTransition({reservationId, transition: 'return'});
+    return loan.status === 'returned_pending'
+      ? applyTransition({reservationId, transition: 'confirm'})
+      : loan;
   });
 }

@@ -15,11 +15,13 @@ import {useApiMutation, type ApiMutation} from './useApiMutation';
 import {loanQueryKeys, uncachedQueryOptions} from './useReservations';
 
 export function useBatchReservations(
-  batchId: string,
+  batchId: string | null | undefined,
 ): UseQueryResult<Reservation[]> {
   return useQuery({
     queryKey: ['reservations', 'batch', batchId],
-    queryFn: ({signal}) => fetchReservationBatch(batchId, signal),
+    queryFn: batchId
+      ? ({signal}) => fetchReservationBatch(batchId, signal)
+      : skipToken,
     select: batch => batch.reservations,
     staleTime: 0,
   });

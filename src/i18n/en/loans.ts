@@ -250,6 +250,9 @@ export const loans = {
     },
   },
   lend: {
+    intro:
+      'The loan starts straight away. Items with a fee can’t be lent this way.',
+    borrowerRequired: 'Choose who is borrowing it.',
     borrower: 'Member or card',
     item: 'Item',
     submit: 'Lend',
@@ -258,6 +261,7 @@ export const loans = {
   },
   scanReturns: {
     intro: 'Scan each item as it comes back. It’s returned straight away.',
+    pending: 'Returning…',
     chooseBorrower: 'Who is returning {{itemName}}?',
     returnedCount: 'Returned so far: {{returnedCount}}',
   },

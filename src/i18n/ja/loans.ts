@@ -251,6 +251,9 @@ export const loans: typeof en = {
     },
   },
   lend: {
+    intro:
+      '貸出はすぐに始まります。有料のアイテムはこの方法では貸し出せません。',
+    borrowerRequired: '借りる人を選んでください。',
     borrower: 'メンバーまたはカード',
     item: 'アイテム',
     submit: '貸し出す',
@@ -261,6 +264,7 @@ export const loans: typeof en = {
   scanReturns: {
     intro:
       '戻ってきたアイテムを順にスキャンしてください。その場で返却されます。',
+    pending: '返却しています…',
     chooseBorrower: '「{{itemName}}」を返却するのは誰ですか？',
     returnedCount: '返却済み：{{returnedCount}}件',
   },

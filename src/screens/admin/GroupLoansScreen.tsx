@@ -1,3 +1,85 @@
-export default function GroupLoansScreen(): null {
-  return null;
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import type {ReservationView} from '@lendcrate/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {EmptyState} from '../../components/common/EmptyState';
+import {PagedList} from '../../components/common/PagedList';
+import {Pill} from '../../components/common/Pill';
+import {Tabs} from '../../components/common/Tabs';
+import {LoanRow} from '../../components/loans/LoanRow';
+import {OfflineNote} from '../../components/loans/OfflineNote';
+import {useGroupLoans, useGroupLoanSummary} from '../../hooks/useGroupLoans';
+import type {ScreenProps} from '../../navigation/types';
+import {layoutStyles} from '../../theme';
+
+const VIEWS = [
+  'active',
+  'overdue',
+  'toConfirm',
+  'upcoming',
+  'history',
+] as const;
+
+export default function GroupLoansScreen({
+  route,
+  navigation,
+}: ScreenProps<'GroupLoans'>): ReactElement {
+  const {t} = useTranslation();
+  const {groupId} = route.params;
+  const view = VIEWS.find(name => name === route.params.tab) ?? VIEWS[0];
+  const query = useGroupLoans(groupId, view);
+  const summary = useGroupLoanSummary(groupId);
+  const countsByView: Partial<Record<ReservationView, number>> = {
+    overdue: summary.data?.overdueCount,
+    toConfirm: summary.data?.toConfirmCount,
+  };
+
+  return (
+    <GestureHandlerRootView>
+      <Tabs
+        label={t('loans.titles.GroupLoans')}
+        options={VIEWS.map(name => ({
+          value: name,
+          label: t(`loans.group.tabs.${name}`),
+          count: countsByView[name],
+          urgent: name === 'overdue',
+        }))}
+        value={view}
+        onChange={tab => navigation.setParams({tab})}
+      />
+      <PagedList
+        key={view}
+        query={query}
+        onRefresh={summary.refetch}
+        header={
+          <>
+            <View style={layoutStyles.wrappingRow}>
+              <Pill
+                icon="outbox"
+                title={t('loans.titles.LendToMember')}
+                onPress={() => navigation.navigate('LendToMember', {groupId})}
+              />
+              <Pill
+                icon="qr-code-scanner"
+                title={t('loans.titles.ScanReturns')}
+                onPress={() => navigation.navigate('ScanReturns', {groupId})}
+              />
+            </View>
+            <OfflineNote />
+          </>
+        }
+        renderRow={reservation => (
+          <LoanRow reservation={reservation} showsBorrower />
+        )}
+        empty={
+          <EmptyState
+            icon="assignment-turned-in"
+            title={t(`loans.group.emptyTitles.${view}`)}
+            message={t(`loans.group.emptyMessages.${view}`)}
+          />
+        }
+      />
+    </GestureHandlerRootView>
+  );
 }

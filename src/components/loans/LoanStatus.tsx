@@ -1,0 +1,52 @@
+import type {Reservation, ReservationStatus} from '@lendcrate/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layoutStyles, type Tone} from '../../theme';
+import {StatusBadge} from '../common/StatusBadge';
+import {Text} from '../common/Text';
+import {PaymentCountdown} from './PaymentCountdown';
+import {useLoanText} from './useLoanText';
+
+const tonesByStatus: Record<ReservationStatus, Tone> = {
+  pending_payment: 'warning',
+  reserved: 'primary',
+  on_loan: 'success',
+  overdue: 'error',
+  returned_pending: 'warning',
+  returned: 'neutral',
+  cancelled: 'neutral',
+};
+
+export function LoanStatus({
+  reservation,
+}: {
+  reservation: Reservation;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {status} = reservation;
+  const description = useLoanText().describeStatus(reservation);
+  return (
+    <View style={layoutStyles.wrappingRow}>
+      <StatusBadge
+        title={t(`loans.statuses.${status}`)}
+        tone={tonesByStatus[status]}
+      />
+      {status === 'pending_payment' && (
+        <PaymentCountdown reservationId={reservation.id} />
+      )}
+      {description ? (
+        <Text color={status === 'overdue' ? 'error' : 'secondaryText'}>
+          {description}
+        </Text>
+      ) : null}
+      {reservation.conditionNote !== null && (
+        <StatusBadge
+          icon="build"
+          tone="warning"
+          title={t('loans.condition.reported')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,166 @@
+import {
+  hasMessageContent,
+  messageContentSchema,
+  type Item,
+  type ItemLending,
+  type Reservation,
+} from '@lendcrate/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useCreateReservation, useQuote} from '../../hooks/useReservations';
+import {useZodForm} from '../../hooks/useZodForm';
+import type {RootStackParamList} from '../../navigation/types';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {layoutStyles} from '../../theme';
+import {hasErrorCode} from '../../utils/ApiError';
+import {Button} from '../common/Button';
+import {ButtonRow} from '../common/ButtonRow';
+import {Card} from '../common/Card';
+import {PageContainer} from '../common/PageContainer';
+import {Pill} from '../common/Pill';
+import {Stepper} from '../common/Stepper';
+import {useToast} from '../common/ToastProvider';
+import {useDiscardGuard} from '../common/useDiscardGuard';
+import {ItemTerms} from './ItemTerms';
+import {MessageFields} from './MessageFields';
+import {createPeriodDraft, getDraftPeriod} from './periodDraft';
+import {PeriodPicker} from './PeriodPicker';
+import {QuoteStatus} from './QuoteStatus';
+import {getRequestFailure} from './requestFailure';
+import {WaitlistButton} from './WaitlistButton';
+
+interface ReserveFormProps {
+  item: Item;
+  lending: ItemLending;
+  params: RootStackParamList['Reserve'];
+}
+
+export function ReserveForm({
+  item,
+  lending,
+  params,
+}: ReserveFormProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const [draft, setDraft] = useState(() => createPeriodDraft(params));
+  const [requestedQty, setRequestedQty] = useState(
+    Math.max(1, Math.trunc(Number(params.qty)) || 1),
+  );
+  const [isUploading, setIsUploading] = useState(false);
+
+  const {itemId, groupId, qrCode} = params;
+  const reference = {itemId, groupId, qrCode};
+  const qty = Math.min(requestedQty, item.stock);
+  const period = getDraftPeriod(draft);
+  const input = period && {...reference, ...period, qty};
+  const quote = useQuote(input);
+  const creation = useCreateReservation();
+  const {form, control, submit} = useZodForm({
+    schema: messageContentSchema,
+    defaultValues: {text: '', imageUrls: []},
+    onSubmit: message =>
+      input &&
+      creation.mutate(
+        {...input, message: hasMessageContent(message) ? message : undefined},
+        {onSuccess: openResult},
+      ),
+  });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const {error, isRefused} = getRequestFailure(input, quote, creation);
+
+  function openResult({
+    id: reservationId,
+    status,
+    itemName,
+  }: Reservation): void {
+    allowLeaving();
+    if (status === 'pending_payment') {
+      navigation.replace('Pay', {reservationId});
+    } else {
+      showToast(t('loans.results.reserve', {itemName}));
+      navigation.replace('Reservation', {reservationId});
+    }
+  }
+
+  const footer = (
+    <>
+      <QuoteStatus
+        draft={draft}
+        quote={quote.data}
+        isChecking={quote.isPending}
+        error={error}
+        onRetry={error === quote.error ? quote.refetch : submit}
+        onSelectPeriod={nextPeriod => setDraft(createPeriodDraft(nextPeriod))}>
+        {input && hasErrorCode(error, 'not_available', 'blocked_range') && (
+          <WaitlistButton key={JSON.stringify(input)} input={input} />
+        )}
+      </QuoteStatus>
+      <ButtonRow>
+        <Button
+          variant="outlined"
+          title={t('common.cancel')}
+          onPress={navigation.goBack}
+        />
+        <Button
+          title={
+            item.price
+              ? t('loans.reserve.submitPaid')
+              : t('loans.actions.reserve')
+          }
+          disabled={!isOnline || !input || isRefused || isUploading}
+          loading={creation.isPending}
+          onPress={submit}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <PageContainer footer={footer}>
+      <Card>
+        <View style={layoutStyles.row}>
+          <ItemTerms item={item} />
+          {groupId && !item.price ? (
+            <Pill
+              icon="playlist-add"
+              title={t('loans.reserve.addMoreItems')}
+              onPress={() =>
+                navigation.replace('ReserveMany', {
+                  groupId,
+                  itemId,
+                  ...draft.dates,
+                })
+              }
+            />
+          ) : null}
+        </View>
+        <PeriodPicker
+          items={[reference]}
+          lending={lending}
+          allowsHourly={item.hourly}
+          value={draft}
+          onChange={setDraft}
+        />
+        {item.stock > 1 && (
+          <Stepper
+            label={t('loans.quantity')}
+            hint={t('loans.reserve.inStock', {stock: item.stock})}
+            min={1}
+            max={item.stock}
+            value={qty}
+            onChange={setRequestedQty}
+          />
+        )}
+        <MessageFields
+          control={control}
+          label={t('loans.reserve.message')}
+          onUploadingChange={setIsUploading}
+        />
+      </Card>
+    </PageContainer>
+  );
+}
