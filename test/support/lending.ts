@@ -111,18 +111,6 @@ export async function createLendingFixture(
   };
 }
 
-/** Sets a price directly, so that these tests need no card processor. */
-export async function setItemPrice(server, item, price, isPayoutReady = true) {
-  await server.queryRows(
-    "update items set price = $2, currency = 'EUR' where id = $1",
-    [item.id, price],
-  );
-  await server.queryRows(
-    'update groups set is_payout_ready = $2 where id = $1',
-    [item.ownerGroupId, isPayoutReady],
-  );
-}
-
 /** Subscribes to eventName for the rest of the test file, and returns the array that receives the events. */
 export function recordEvents(server, eventName) {
   const events = [];

@@ -8,7 +8,7 @@ import {
 } from './constants';
 
 /** In the item's time zone. endDate is inclusive; the times are null for whole days. */
-const localPeriodSchema = z.object({
+export const localPeriodSchema = z.object({
   startDate: dateSchema,
   endDate: dateSchema,
   startTime: z.string().nullable(),

@@ -1,5 +1,6 @@
 import {
   DomainError,
+  requireFound,
   type ActionContext,
   type LendingAccess,
 } from '@lendcrate/domain';
@@ -9,6 +10,7 @@ import {
   type Caller,
 } from '../../core/caller';
 import type {RateLimitName} from '../../http/rateLimits';
+import {findItemAccess} from '../items/access';
 import type {ScheduleRow} from './scheduleQueries';
 import type {ReservationRow} from './tables';
 
@@ -39,27 +41,17 @@ export function identifyBorrower(
   {item, groupNamesById}: ScheduleRow,
   access: LendingAccess,
 ): Borrower {
-  const groupId = (
-    access.groupId
-      ? [access.groupId]
-      : [item.ownerGroupId, ...Object.keys(groupNamesById)]
-  ).find(
-    candidateId =>
-      candidateId in groupNamesById &&
-      hasGroupPermission(caller, candidateId, 'borrow'),
+  // The owner group takes precedence. It stops listing the item only when it is deleted.
+  const groupIds = [item.ownerGroupId, ...Object.keys(groupNamesById)];
+  const itemAccess = findItemAccess(
+    caller,
+    {...item, groupIds},
+    {...access, includeArchived: true},
   );
-  if (groupId) {
-    return createBorrower(caller, groupId);
-  }
-  if (
-    caller.userId &&
-    item.allowNonMembers &&
-    !item.archivedAt &&
-    access.qrCode === item.qrCode
-  ) {
-    return createBorrower(caller, item.ownerGroupId);
-  }
-  throw new DomainError('not_found', `itemId ${item.id} was not found`);
+  return createBorrower(
+    caller,
+    requireFound(itemAccess, `itemId ${item.id}`).groupId,
+  );
 }
 
 export function getReservationAccess(

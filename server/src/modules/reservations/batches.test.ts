@@ -5,7 +5,6 @@ import {
   formatOutcome,
   getDate,
   getTimestamp,
-  setItemPrice,
 } from '../../../../test/support/lending';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
@@ -47,7 +46,7 @@ it('reserves no item when one conflicts, and names that item', async () => {
 });
 
 it('refuses a repeated, foreign or priced item', async () => {
-  const {member, input, lastItem} = await createBatchFixture();
+  const {admin, member, input, lastItem} = await createBatchFixture();
   const foreign = await createLendingFixture(server);
   const requestWith = (...extraItems) =>
     member.post('/reservation-batches', {
@@ -58,7 +57,7 @@ it('refuses a repeated, foreign or priced item', async () => {
     422,
   );
   expect((await requestWith({itemId: foreign.item.id})).status).toBe(404);
-  await setItemPrice(server, lastItem, 200);
+  await admin.patch(`/items/${lastItem.id}`, {price: 200});
   expect(formatOutcome(await requestWith())).toBe('409 free_items_only');
   expect((await member.get('/reservations')).body.data).toEqual([]);
 });

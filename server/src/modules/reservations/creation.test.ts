@@ -7,7 +7,6 @@ import {
   formatOutcome,
   getDate,
   recordEvents,
-  setItemPrice,
 } from '../../../../test/support/lending';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
@@ -254,8 +253,9 @@ describe('POST /reservations/borrow-now', () => {
   });
 
   it('refuses a priced item', async () => {
-    const {member, item, buildInput} = await createLendingFixture(server);
-    await setItemPrice(server, item, 200);
+    const {admin, member, item, buildInput} =
+      await createLendingFixture(server);
+    await admin.patch(`/items/${item.id}`, {price: 200});
     expect(
       (await member.get(`/items/${item.id}/lending`)).body.borrowNow,
     ).toBeNull();

@@ -4,7 +4,6 @@ import {
   createLendingFixture,
   formatOutcome,
   getDate,
-  setItemPrice,
 } from '../../../../test/support/lending';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
@@ -53,7 +52,7 @@ describe('POST /groups/:id/loans', () => {
       (await lendAs(admin, {membershipId: foreign.member.membershipId})).status,
     ).toBe(404);
     expect((await lendAs(admin, {itemId: foreign.item.id})).status).toBe(404);
-    await setItemPrice(server, item, 200);
+    await admin.patch(`/items/${item.id}`, {price: 200});
     expect(formatOutcome(await lendAs(admin))).toBe('409 free_items_only');
   });
 });
