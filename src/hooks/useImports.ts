@@ -8,14 +8,14 @@ import {
   type TemplateResource,
 } from '../services/importsApi';
 import {useApiMutation, type ApiMutation} from './useApiMutation';
+import {CSV_MIME_TYPE, useCsvDownload} from './useCsvDownload';
 import {useFileImport, type FileImport} from './useFileImport';
 import {groupsQueryKey} from './useGroups';
+import {itemsQueryKey} from './useItems';
 import {membersQueryKey} from './useMembers';
 
-const CSV_MIME_TYPE = 'text/csv';
-
 export function useItemImport(groupId: string): FileImport<ItemImportResult> {
-  return useFileImport(groupId, importItemFile, [['items']]);
+  return useFileImport(groupId, importItemFile, [itemsQueryKey]);
 }
 
 export function useCardImport(groupId: string): FileImport<CardImportResult> {
@@ -23,17 +23,6 @@ export function useCardImport(groupId: string): FileImport<CardImportResult> {
     membersQueryKey,
     groupsQueryKey,
   ]);
-}
-
-function useCsvDownload(
-  fileName: string,
-  download: () => Promise<Blob>,
-): ApiMutation<void> {
-  const {fileSharer} = usePlatform();
-  return useApiMutation({
-    mutationFn: () =>
-      fileSharer.shareDownload({fileName, mimeType: CSV_MIME_TYPE, download}),
-  });
 }
 
 export function useItemExport(groupId: string): ApiMutation<void> {

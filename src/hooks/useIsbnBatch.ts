@@ -13,6 +13,7 @@ import {
 import {importIsbns} from '../services/importsApi';
 import {readStoredValue, writeStoredValue} from '../services/storage';
 import {useApiMutation, type ApiMutation} from './useApiMutation';
+import {itemsQueryKey} from './useItems';
 
 export interface IsbnBatch {
   /** In the order added; undefined until the stored batch is read. */
@@ -53,7 +54,7 @@ export function useIsbnMatches(
   isbns: string[],
 ): UseQueryResult<Map<string, IsbnMatch>> {
   return useQuery({
-    queryKey: ['items', 'isbnMatches', groupId, isbns],
+    queryKey: [...itemsQueryKey, 'isbnMatches', groupId, isbns],
     queryFn: ({signal}) =>
       importIsbns(
         {groupId, dryRun: true, signal},
@@ -74,7 +75,7 @@ export function useIsbnImport(
   const {saveEntries} = useIsbnBatch(groupId);
   return useApiMutation({
     mutationFn: input => importIsbns({groupId, dryRun: false}, input),
-    invalidates: [['items']],
+    invalidates: [itemsQueryKey],
     onSuccess: ({rowErrors}, {entries}) =>
       saveEntries(
         rowErrors.flatMap(({rowNumber}) => entries[rowNumber - 1] ?? []),

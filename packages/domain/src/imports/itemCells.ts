@@ -2,6 +2,7 @@ import {formatMajorUnits} from '../common/money';
 import {FOLDER_PATH_SEPARATOR, splitFolderPath} from '../items/folderPaths';
 import {folderPathSchema} from '../items/folderSchemas';
 import {itemSettingsSchema, type ItemSettings} from '../items/schemas';
+import {findPriceError} from '../payments/prices';
 import {
   checkFormulaError,
   parseBooleanCell,
@@ -39,6 +40,14 @@ const BLANK_VALUES: Partial<ItemValues> = {
   userReturn: null,
 };
 
+function parsePriceCell(text: string, currency: string): ParseResult<number> {
+  const result = /^(free|無料)$/i.test(text)
+    ? {value: 0}
+    : parseMoney(text, currency);
+  const error = findPriceError(result.value, currency);
+  return error ? {error} : result;
+}
+
 function convertCell(
   field: keyof ItemSettings,
   text: string,
@@ -65,9 +74,7 @@ function convertCell(
     case 'userReturn':
       return parseBooleanCell(text);
     case 'price':
-      return /^(free|無料)$/i.test(text)
-        ? {value: null}
-        : parseMoney(unwrapTextLiteral(text), currency);
+      return parsePriceCell(unwrapTextLiteral(text), currency);
   }
 }
 

@@ -157,6 +157,7 @@ describe('new rows', () => {
     ['maxDays', '2024-05-03', 'invalid_number'],
     ['hourly', 'maybe', 'invalid_boolean'],
     ['price', '1,234', 'ambiguous_number'],
+    ['price', '0.49', 'price_below_minimum'],
     ['price', '$5', 'currency_mismatch'],
     ['author', '#N/A', 'formula_error'],
     ['folder', 'a/b/c/d/e/f/g/h/i/j/k', 'too_many'],
