@@ -4,12 +4,13 @@ import type {Runtime} from '../server/src/startRuntime';
 
 const POLL_INTERVAL_MS = 15;
 
-/** Resolves once no queued job is due or running. A job that is waiting for its retry does not count. */
+/** Resolves once no queued job is due or running. A job that awaits its retry, or that a killed process left locked, does not count. */
 export async function waitForIdleQueue({context}: Runtime): Promise<void> {
   for (;;) {
     const {rowCount} = await context.db.execute(sql`
       select from graphile_worker.jobs
-      where locked_at is not null or (run_at <= now() and attempts < max_attempts)
+      where locked_at > now() - interval '10 seconds'
+        or (locked_at is null and run_at <= now() and attempts < max_attempts)
       limit 1`);
     if (rowCount === 0) {
       return;
