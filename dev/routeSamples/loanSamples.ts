@@ -99,10 +99,18 @@ export const loanSamples: RouteSamples = {
         body: {text: 'One leg is loose.'},
       }),
   ),
-  'POST /reservations/:id/block-for-repair': ({createReservation}) =>
-    targetResource(createReservation(['pickup', 'return']), {
-      body: {confirmConflicts: true},
-    }),
+  'POST /reservations/:id/block-for-repair': async ({
+    member,
+    createReservation,
+  }) =>
+    targetResource(
+      requireSuccess(
+        member.post(
+          `/reservations/${(await createReservation(['pickup'])).id}/return`,
+          {condition: {text: 'Broken'}},
+        ),
+      ),
+    ),
   'POST /reservations/:id/extend': ({createReservation, days}) =>
     targetResource(createReservation(), {
       body: {endDate: addDays(days.endDate, 1)},

@@ -7,6 +7,7 @@ import type {
   UnreadCount,
 } from '@lendcrate/domain';
 import {apiClient} from './apiClient';
+import {httpClient} from './httpClient';
 
 export function fetchNotifications(
   cursor: string | undefined,
@@ -35,12 +36,16 @@ export function updateEmailSetting(
   return apiClient.patch('/email-settings', input);
 }
 
-export function redeemUnsubscribeToken(
+/** Works without a session. */
+export async function redeemUnsubscribeToken(
   token: string,
 ): Promise<EmailSettingInput> {
-  return apiClient.post('/email-settings/unsubscribe', undefined, {
-    params: {token},
-  });
+  const {data} = await httpClient.post<EmailSettingInput>(
+    '/email-settings/unsubscribe',
+    {},
+    {params: {token}},
+  );
+  return data;
 }
 
 export function fetchReminderAlerts(
