@@ -10,6 +10,7 @@ import App from '../../App';
 import {navigationRef} from '../../src/navigation/navigationRef';
 import {queryClient} from '../../src/services/queryClient';
 import {getSessionState} from '../../src/services/sessionStore';
+import {writeStoredValue} from '../../src/services/storage';
 import {startInMemoryServer} from '../../test/inMemoryServer';
 import {createFakeAdapters} from './fakeAdapters';
 import {fixtureRoutes} from './fixtureRoutes';
@@ -63,10 +64,8 @@ export async function renderApp(
   server,
   {user = null, path = null, ...overrides} = {},
 ) {
-  const adapters = createFakeAdapters({
-    fixedServerUrl: server.url,
-    ...overrides,
-  });
+  const adapters = createFakeAdapters(overrides);
+  await writeStoredValue('device.serverUrl', server.url);
   if (user) {
     await adapters.tokenStore.saveTokens(user.tokens);
   }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {setMaxListeners} from 'node:events';
 import {AppState} from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -14,12 +15,21 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The preset's mock omits the commands that Android's ripple effect sends.
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
+  __esModule: true,
+  ...require('@react-native/jest-preset/jest/mocks/ViewNativeComponent'),
+  Commands: {hotspotUpdate() {}, setPressed() {}},
+}));
 
 // React Native defines these globals; its Jest preset does not.
 Object.assign(globalThis, {self: globalThis});
 Object.defineProperty(globalThis, 'navigator', {
   value: {product: 'ReactNative'},
 });
+
+// Each pending request listens to its session's AbortSignal; only Node warns above 10.
+setMaxListeners(100);
 
 beforeEach(async () => {
   AppState.currentState = 'active';

@@ -7,7 +7,7 @@ import {
 import {expect, it} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
 import {buildErrorResponse, describeContract} from './describeContract';
-import {setUpGroup, signUpUser} from './publicApi';
+import {setUpGroup, signInCard, signUpUser} from './publicApi';
 
 describeContract('sign-in, groups and cards', server => {
   it('signs up with a single-use code, refreshes and signs out', async () => {
@@ -101,11 +101,7 @@ describeContract('sign-in, groups and cards', server => {
     const card = cardSchema.parse(await group.issueCard('Desk 1'));
     const credentials = {cardToken: formatCode(card.cardToken).toLowerCase()};
 
-    const {body: tokens} = await server.anonymous.post(
-      '/auth/card',
-      credentials,
-    );
-    const client = createApiClient(server.url, tokens.accessToken);
+    const client = await signInCard(server, credentials);
     expect((await client.get('/me')).body).toMatchObject({
       userId: null,
       actorId: card.id,
@@ -129,7 +125,9 @@ describeContract('sign-in, groups and cards', server => {
       status: 204,
     });
     expect(await client.get('/groups')).toMatchObject({status: 401});
-    expect(await server.anonymous.post('/auth/refresh', tokens)).toMatchObject({
+    expect(
+      await server.anonymous.post('/auth/refresh', client.tokens),
+    ).toMatchObject({
       status: 401,
     });
     expect(

@@ -14,6 +14,13 @@ export async function signUpUser(server, displayName = 'Ada Okafor') {
   return {...createApiClient(server.url, tokens.accessToken), email, tokens};
 }
 
+export async function signInCard(server, {cardToken}) {
+  const tokens = await requireSuccess(
+    server.anonymous.post('/auth/card', {cardToken}),
+  );
+  return {...createApiClient(server.url, tokens.accessToken), tokens};
+}
+
 export async function setUpGroup(server, fields = {}) {
   const admin = await signUpUser(server);
   const group = await requireSuccess(

@@ -1,4 +1,5 @@
 import {
+  collectSkippedRows,
   formatItemRow,
   ITEM_IMPORT_FIELDS,
   ITEM_TABLE_FORMAT,
@@ -20,10 +21,7 @@ function readCsvTable(content) {
     rowNumber: index + 1,
     cells,
   }));
-  return readTable(
-    {sheets: [{name: null, rows}], hasFormulaErrors: false},
-    ITEM_TABLE_FORMAT,
-  );
+  return readTable([{name: null, rows}], ITEM_TABLE_FORMAT);
 }
 
 export const importRoutes = {
@@ -51,6 +49,7 @@ export const importRoutes = {
       unchangedCount,
       skippedDuplicateCount: 0,
       rowErrors,
+      skippedRows: collectSkippedRows(table, rowErrors),
       layout: table.layout,
     };
   },
