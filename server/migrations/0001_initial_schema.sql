@@ -153,7 +153,7 @@ CREATE TABLE "item_groups" (
 	"isbn13" text,
 	"hashtags" text[] NOT NULL,
 	"search_text" text NOT NULL,
-	"search_grams" text COLLATE "C" NOT NULL,
+	"search_tokens" text COLLATE "C" NOT NULL,
 	CONSTRAINT "item_groups_item_id_group_id_pk" PRIMARY KEY("item_id","group_id")
 );
 --> statement-breakpoint
@@ -418,7 +418,7 @@ CREATE INDEX "item_groups_folder_popular" ON "item_groups" USING btree ("folder_
 CREATE INDEX "item_groups_folder_name" ON "item_groups" USING btree ("folder_id","sort_name","item_id") WHERE folder_id is not null;--> statement-breakpoint
 CREATE INDEX "item_groups_isbn" ON "item_groups" USING btree ("group_id","isbn13") WHERE isbn13 is not null;--> statement-breakpoint
 CREATE INDEX "item_groups_archived" ON "item_groups" USING btree ("group_id") WHERE is_archived;--> statement-breakpoint
-CREATE INDEX "item_groups_search" ON "item_groups" USING gin ((array[group_id]),"hashtags","search_text" gin_trgm_ops,string_to_array(search_grams, ' ')) WITH (gin_pending_list_limit=512) WHERE not is_archived;--> statement-breakpoint
+CREATE INDEX "item_groups_search" ON "item_groups" USING gin (string_to_array(search_tokens, ' '),"hashtags","search_text" gin_trgm_ops,(array[group_id, folder_id])) WITH (gin_pending_list_limit=512) WHERE not is_archived;--> statement-breakpoint
 CREATE INDEX "items_owner" ON "items" USING btree ("owner_group_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "items_archived" ON "items" USING btree ("owner_group_id","archived_at","id") WHERE archived_at is not null;--> statement-breakpoint
 CREATE INDEX "items_priced" ON "items" USING btree ("owner_group_id") WHERE price is not null;--> statement-breakpoint

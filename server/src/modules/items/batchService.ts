@@ -140,9 +140,6 @@ export async function updateItems(
       ),
     )
     .filter(({changedFields}) => Object.keys(changedFields).length > 0);
-  if (results.length === 0) {
-    return;
-  }
   const reductions = results
     .filter(
       ({item, changedFields}) =>
@@ -163,6 +160,9 @@ export async function updateItems(
     [...reductions, ...otherReductions],
     confirmConflicts,
   );
+  if (results.length === 0) {
+    return;
+  }
   await refreshItemGroups(
     db,
     results.map(({item, changedFields}) => ({

@@ -32,7 +32,10 @@ async function buildItem(
     ({id}) => canEdit || findMembership(caller, id),
   );
   return {
-    ...convertItemSummary(context.config, {...item, availableQty}),
+    ...convertItemSummary(context.config, {
+      ...item,
+      availableQty: item.archivedAt ? 0 : availableQty,
+    }),
     description: item.description,
     hashtags: item.hashtags,
     isbn: item.isbn,

@@ -1,10 +1,13 @@
 import type {HashtagUsage} from '@lendcrate/domain';
 import {and, between, eq, inArray, sql} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildRecordsets} from './recordsets';
+import {buildRecordset, splitIntoBatches} from './recordsets';
 import {groupHashtags, type ItemGroupRow} from './tables';
 
-type CountedRow = Pick<ItemGroupRow, 'groupId' | 'hashtags' | 'isArchived'>;
+export type CountedRow = Pick<
+  ItemGroupRow,
+  'groupId' | 'hashtags' | 'isArchived'
+>;
 
 const LAST_CODE_POINT = '\u{10ffff}';
 const negatedItemCount = sql`(-${groupHashtags.itemCount})`;
@@ -33,7 +36,8 @@ export async function adjustHashtagCounts(
     .map(([, delta]) => delta)
     .filter(({itemCount}) => itemCount !== 0);
 
-  for (const recordset of buildRecordsets(groupHashtags, deltas)) {
+  for (const batch of splitIntoBatches(deltas)) {
+    const recordset = buildRecordset(groupHashtags, batch);
     await db
       .insert(groupHashtags)
       .select(sql`select * from ${recordset}`)

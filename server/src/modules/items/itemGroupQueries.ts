@@ -1,9 +1,22 @@
 import {convertToIsbn13, normalizeHashtag} from '@lendcrate/domain';
 import {and, eq, inArray, ne, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {adjustHashtagCounts, deleteGroupHashtags} from './hashtagQueries';
-import {buildRecordsets, buildSourceAssignments} from './recordsets';
-import {buildSearchText, buildSortName, listSearchGrams} from './searchKeys';
+import {
+  adjustHashtagCounts,
+  deleteGroupHashtags,
+  type CountedRow,
+} from './hashtagQueries';
+import {
+  buildRecordset,
+  buildSourceAssignments,
+  splitIntoBatches,
+} from './recordsets';
+import {
+  buildSearchText,
+  buildSortName,
+  listHashtagPairTokens,
+  listSearchGrams,
+} from './searchKeys';
 import {itemGroups, items, type ItemGroupRow, type ItemRow} from './tables';
 
 export interface ItemGroupEntry {
@@ -18,12 +31,21 @@ const countedColumns = {
   isArchived: itemGroups.isArchived,
 };
 
+function buildCountedRow({item, groupId}: ItemGroupEntry): CountedRow {
+  return {
+    groupId,
+    hashtags: item.hashtags.map(normalizeHashtag),
+    isArchived: item.archivedAt !== null,
+  };
+}
+
 export function buildItemGroupRow({
   item,
   groupId,
   folderId,
 }: ItemGroupEntry): ItemGroupRow {
   const searchText = buildSearchText(item);
+  const hashtags = item.hashtags.map(normalizeHashtag);
   return {
     itemId: item.id,
     groupId,
@@ -34,9 +56,12 @@ export function buildItemGroupRow({
     completedLoanCount: item.completedLoanCount,
     sortName: buildSortName(item.name),
     isbn13: item.isbn && convertToIsbn13(item.isbn),
-    hashtags: item.hashtags.map(normalizeHashtag),
+    hashtags,
     searchText,
-    searchGrams: listSearchGrams(searchText).join(' '),
+    searchTokens: [
+      ...listSearchGrams(searchText),
+      ...listHashtagPairTokens(hashtags),
+    ].join(' '),
   };
 }
 
@@ -44,11 +69,11 @@ export async function insertItemGroups(
   db: Database,
   entries: readonly ItemGroupEntry[],
 ): Promise<void> {
-  const rows = entries.map(buildItemGroupRow);
-  for (const recordset of buildRecordsets(itemGroups, rows)) {
+  for (const batch of splitIntoBatches(entries)) {
+    const recordset = buildRecordset(itemGroups, batch.map(buildItemGroupRow));
     await db.insert(itemGroups).select(sql`select * from ${recordset}`);
   }
-  await adjustHashtagCounts(db, [], rows);
+  await adjustHashtagCounts(db, [], entries.map(buildCountedRow));
 }
 
 /** Rewrites each item's copies in every group that lists it. folderId, when given, applies to the owner group. */
@@ -71,16 +96,17 @@ export async function refreshItemGroups(
       sql`${itemGroups.itemId} = any(${sql.param([...updatesByItemId.keys()])})`,
     )
     .for('no key update');
-  const rows = previousRows.map(({itemId, groupId, folderId}) => {
+  const entries = previousRows.map(({itemId, groupId, folderId}) => {
     const {item, folderId: ownerFolderId = folderId} =
       updatesByItemId.get(itemId)!;
-    return buildItemGroupRow({
+    return {
       item,
       groupId,
       folderId: groupId === item.ownerGroupId ? ownerFolderId : folderId,
-    });
+    };
   });
-  for (const recordset of buildRecordsets(itemGroups, rows)) {
+  for (const batch of splitIntoBatches(entries)) {
+    const recordset = buildRecordset(itemGroups, batch.map(buildItemGroupRow));
     await db
       .update(itemGroups)
       .set(buildSourceAssignments(itemGroups, ['itemId', 'groupId']))
@@ -89,7 +115,7 @@ export async function refreshItemGroups(
         sql`${itemGroups.itemId} = source."itemId" and ${itemGroups.groupId} = source."groupId"`,
       );
   }
-  await adjustHashtagCounts(db, previousRows, rows);
+  await adjustHashtagCounts(db, previousRows, entries.map(buildCountedRow));
 }
 
 /** Adds increment to a popularity counter of each item, and to its copies. */

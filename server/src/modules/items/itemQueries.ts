@@ -5,7 +5,11 @@ import {definePreparedQuery} from '../../database/preparedQuery';
 import {groups} from '../groups/tables';
 import {likes} from '../likes/tables';
 import {buildAvailableQtySql} from '../reservations/availabilitySql';
-import {buildRecordsets, buildSourceAssignments} from './recordsets';
+import {
+  buildRecordset,
+  buildSourceAssignments,
+  splitIntoBatches,
+} from './recordsets';
 import {itemGroups, items, type ItemRow} from './tables';
 
 /** An item with its owner group's settings and every group that lists it, the owner first. */
@@ -121,7 +125,8 @@ export async function insertItemRows(
   db: Database,
   rows: readonly ItemRow[],
 ): Promise<void> {
-  for (const recordset of buildRecordsets(items, rows)) {
+  for (const batch of splitIntoBatches(rows)) {
+    const recordset = buildRecordset(items, batch);
     await db.insert(items).select(sql`select * from ${recordset}`);
   }
 }
@@ -139,7 +144,8 @@ export async function updateItemRows(
     'createdAt',
     'createdBy',
   ]);
-  for (const recordset of buildRecordsets(items, rows)) {
+  for (const batch of splitIntoBatches(rows)) {
+    const recordset = buildRecordset(items, batch);
     await db
       .update(items)
       .set(assignments)

@@ -4,7 +4,14 @@ import type {Database} from '../../database/connection';
 import {buildInstantCursorCondition} from '../../database/pagination';
 import {definePreparedQuery} from '../../database/preparedQuery';
 import {buildAvailableQtySql} from '../reservations/availabilitySql';
-import {buildSubstringPattern, hasTrigram, listSearchGrams} from './searchKeys';
+import {
+  buildSubstringPattern,
+  hasTrigram,
+  listHashtagPairTokens,
+  listSearchGrams,
+  MAX_PAIRED_HASHTAG_COUNT,
+  UNPAIRED_HASHTAGS_TOKEN,
+} from './searchKeys';
 import {
   buildCursorSql,
   buildOrderSql,
@@ -28,7 +35,21 @@ export interface ItemSearch {
 }
 
 export interface ItemListRow extends ItemSummaryRow {
-  sortKeys: Record<string, unknown>;
+  /** The values of listSortColumns. */
+  sortKeys: unknown[];
+}
+
+/** An ItemListRow as one JSON value, which Node decodes faster than Drizzle maps separate columns. */
+export function buildListRowSql(sort: ItemSort): SQL<ItemListRow> {
+  const fields = {
+    ...summaryColumns,
+    availableQty: buildAvailableQtySql({now: sql.placeholder('now')}),
+    sortKeys: sql`json_build_array${listSortColumns(sort)}`,
+  };
+  const pairs = Object.entries(fields).map(
+    ([key, value]) => sql`'${sql.raw(key)}', ${value}`,
+  );
+  return sql<ItemListRow>`json_build_object(${sql.join(pairs, sql`, `)})`;
 }
 
 function buildPageCondition({sort, cursorKeys}: ItemSearch): SQL | undefined {
@@ -44,6 +65,8 @@ function buildAvailabilityCondition({isAvailableOnly, now}: ItemSearch): SQL {
     : sql`true`;
 }
 
+const searchTokens = sql`string_to_array(${itemGroups.searchTokens}, ' ')`;
+
 /** Every match of the keywords and hashtags, from the GIN index. */
 function buildTextMatchesSql(search: ItemSearch): SQL {
   const {groupId, sort, keywords, hashtags, folderIds} = search;
@@ -51,7 +74,7 @@ function buildTextMatchesSql(search: ItemSearch): SQL {
     keywords.filter(keyword => !hasTrigram(keyword)).join(' '),
   );
   const isIndexedMatch = and(
-    sql`array[${itemGroups.groupId}] @> array[${groupId}::uuid]`,
+    sql`array[${itemGroups.groupId}, ${itemGroups.folderId}] && ${sql.param(folderIds ?? [groupId])}`,
     not(itemGroups.isArchived),
     ...keywords.map(keyword =>
       // LIKE with no trigram would read the whole trigram index.
@@ -59,18 +82,14 @@ function buildTextMatchesSql(search: ItemSearch): SQL {
         ? sql`${itemGroups.searchText} like ${buildSubstringPattern(keyword)}`
         : sql`strpos(${itemGroups.searchText}, ${keyword}) > 0`,
     ),
-    grams.length > 0
-      ? sql`string_to_array(${itemGroups.searchGrams}, ' ') @> ${sql.param(grams)}`
-      : undefined,
+    grams.length > 0 ? sql`${searchTokens} @> ${sql.param(grams)}` : undefined,
     hashtags.length > 0
       ? sql`${itemGroups.hashtags} @> ${sql.param(hashtags)}`
       : undefined,
-  );
-  const isOnPage = and(
-    buildPageCondition(search),
-    folderIds
-      ? sql`${itemGroups.folderId} = any(${sql.param(folderIds)})`
-      : undefined,
+    ...listHashtagPairTokens(hashtags.slice(0, MAX_PAIRED_HASHTAG_COUNT)).map(
+      token =>
+        sql`${searchTokens} && ${sql.param([token, UNPAIRED_HASHTAGS_TOKEN])}`,
+    ),
   );
   // Each `offset 0` is an optimisation fence. The inner one hides the B-trees from the
   // planner; the outer one defers the availability check until after the sort.
@@ -78,7 +97,7 @@ function buildTextMatchesSql(search: ItemSearch): SQL {
     select item_id from (
       select ${sql.join(listSortColumns(sort), sql`, `)}
       from (select * from ${itemGroups} where ${isIndexedMatch} offset 0) item_groups
-      where ${isOnPage} order by ${buildOrderSql(sort)}
+      where ${buildPageCondition(search)} order by ${buildOrderSql(sort)}
       ${search.isAvailableOnly ? sql`offset 0` : sql`limit ${search.rowLimit}`}) item_groups
     where ${buildAvailabilityCondition(search)}`;
 }
@@ -92,27 +111,25 @@ function buildFolderMatchesSql(search: ItemSearch): SQL {
       order by ${buildOrderSql(search.sort)} limit ${search.rowLimit}) item_groups`;
 }
 
-const selectRowsByIds = definePreparedQuery('select_item_list_rows', db =>
-  db
-    .select({
-      ...summaryColumns,
-      availableQty: buildAvailableQtySql({now: sql.placeholder('now')}),
-      sortKeys: {
-        ...sortOrders.newest.keyColumns,
-        ...sortOrders.popular.keyColumns,
-        ...sortOrders.name.keyColumns,
-      },
-    })
-    .from(
-      sql`unnest((select ${sql.placeholder('itemIds')}::uuid[])) with ordinality match(item_id, match_index)`,
-    )
-    .innerJoin(items, sql`${items.id} = match.item_id`)
-    .innerJoin(
-      itemGroups,
-      sql`${itemGroups.itemId} = match.item_id and ${itemGroups.groupId} = (select ${sql.placeholder('groupId')}::uuid)`,
-    )
-    .orderBy(sql`match_index`),
-);
+function defineRowSelection(sort: ItemSort) {
+  return definePreparedQuery(`select_item_rows_${sort}`, db =>
+    db
+      .select({row: buildListRowSql(sort)})
+      .from(
+        sql`unnest((select ${sql.placeholder('itemIds')}::uuid[])) with ordinality match(item_id, match_index),
+        lateral (select * from ${itemGroups} where item_id = match.item_id offset 0) item_groups`,
+      )
+      .innerJoin(items, eq(items.id, itemGroups.itemId))
+      .where(eq(itemGroups.groupId, sql.placeholder('groupId')))
+      .orderBy(sql`match_index`),
+  );
+}
+
+const rowSelectionsBySort = {
+  newest: defineRowSelection('newest'),
+  popular: defineRowSelection('popular'),
+  name: defineRowSelection('name'),
+};
 
 /**
  * Finds a page through the indexes of the filters; search must have a keyword, hashtag or
@@ -129,9 +146,12 @@ export async function lookUpItemRows(
   const {rows} = await db.execute<{item_id: string}>(
     sql`${matches} order by ${buildOrderSql(search.sort)} limit ${search.rowLimit}`,
   );
-  return rows.length === 0
-    ? []
-    : selectRowsByIds(db, {...search, itemIds: rows.map(row => row.item_id)});
+  const itemIds = rows.map(row => row.item_id);
+  const results =
+    itemIds.length === 0
+      ? []
+      : await rowSelectionsBySort[search.sort](db, {...search, itemIds});
+  return results.map(({row}) => row);
 }
 
 /** Most recently archived first; `limit + 1` rows. */

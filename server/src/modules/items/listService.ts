@@ -51,7 +51,7 @@ async function findItemRows(
       db,
       {
         ...search,
-        cursorKeys: listSortKeys(search.sort, shortScan.rows.at(-1)!),
+        cursorKeys: shortScan.rows.at(-1)!.sortKeys,
         rowLimit: search.rowLimit - shortScan.rows.length,
       },
       LONG_SCAN_ROW_COUNT,
@@ -61,13 +61,6 @@ async function findItemRows(
     }
   }
   return lookUpItemRows(db, search);
-}
-
-function listSortKeys(sort: ItemSearch['sort'], row: ItemListRow): unknown[] {
-  return [
-    ...Object.keys(sortOrders[sort].keyColumns).map(key => row.sortKeys[key]),
-    row.id,
-  ];
 }
 
 export async function listItems(
@@ -93,7 +86,7 @@ export async function listItems(
   return buildPage(
     rows,
     limit,
-    row => [sort, ...listSortKeys(sort, row)],
+    row => [sort, ...row.sortKeys],
     row => convertItemSummary(context.config, row),
   );
 }

@@ -3,21 +3,21 @@ import type {PgTable} from 'drizzle-orm/pg-core';
 
 const BATCH_ROW_COUNT = 1000;
 
-/**
- * Yields one FROM item, aliased `source`, for each batch of rows. A batch is a single
- * JSON parameter, which is several times faster than binding a parameter per value.
- */
-export function* buildRecordsets<Table extends PgTable>(
+export function* splitIntoBatches<Row>(rows: readonly Row[]): Generator<Row[]> {
+  for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
+    yield rows.slice(index, index + BATCH_ROW_COUNT);
+  }
+}
+
+/** rows as a FROM item aliased `source`. They are bound as one JSON parameter, not one per value. */
+export function buildRecordset<Table extends PgTable>(
   table: Table,
   rows: readonly Table['$inferSelect'][],
-): Generator<SQL> {
+): SQL {
   const columnDefinitions = Object.entries(getTableColumns(table))
     .map(([key, column]) => `"${key}" ${column.getSQLType()}`)
     .join(', ');
-  for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
-    const json = JSON.stringify(rows.slice(index, index + BATCH_ROW_COUNT));
-    yield sql`json_to_recordset(${json}) as source(${sql.raw(columnDefinitions)})`;
-  }
+  return sql`json_to_recordset(${JSON.stringify(rows)}) as source(${sql.raw(columnDefinitions)})`;
 }
 
 /** The SET clause that assigns every column except omittedKeys from `source`. */

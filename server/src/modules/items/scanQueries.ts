@@ -1,18 +1,15 @@
 import type {ItemSort} from '@lendcrate/domain';
-import {and, eq, not, or, sql, type GetColumnData, type SQL} from 'drizzle-orm';
-import type {PgColumn} from 'drizzle-orm/pg-core';
+import {and, eq, not, or, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
 import {definePreparedQuery} from '../../database/preparedQuery';
 import {buildAvailableQtySql} from '../reservations/availabilitySql';
-import type {ItemListRow, ItemSearch} from './listQueries';
-import {buildSubstringPattern} from './searchKeys';
 import {
-  buildCursorSql,
-  buildOrderSql,
-  listSortColumns,
-  sortOrders,
-} from './sortOrders';
-import {summaryColumns} from './summaries';
+  buildListRowSql,
+  type ItemListRow,
+  type ItemSearch,
+} from './listQueries';
+import {buildSubstringPattern} from './searchKeys';
+import {buildCursorSql, buildOrderSql, listSortColumns} from './sortOrders';
 import {itemGroups, items} from './tables';
 
 interface ScanShape {
@@ -25,7 +22,7 @@ interface ScanShape {
 type ScanStatement = (
   db: Database,
   parameters: Record<string, unknown>,
-) => Promise<(ItemListRow & {isAtScanLimit: boolean | null})[]>;
+) => Promise<{row: ItemListRow; isAtScanLimit: boolean | null}[]>;
 
 /**
  * A parameter whose value the planner cannot see. Every execution then has the same
@@ -33,18 +30,6 @@ type ScanStatement = (
  */
 function buildOpaqueParameter(name: string, sqlType: string): SQL {
   return sql`(select ${sql.placeholder(name)}::${sql.raw(sqlType)})`;
-}
-
-/** Drizzle selects plain columns only from tables that it joined itself. */
-function convertToExpressions<Columns extends Record<string, PgColumn>>(
-  columns: Columns,
-): {[Key in keyof Columns]: SQL<GetColumnData<Columns[Key]>>} {
-  return Object.fromEntries(
-    Object.entries(columns).map(([key, column]) => [
-      key,
-      sql`${column.getSQL()}`.mapWith(column),
-    ]),
-  ) as ReturnType<typeof convertToExpressions<Columns>>;
 }
 
 const availableQty = buildAvailableQtySql({now: sql.placeholder('now')});
@@ -79,12 +64,7 @@ function defineScanStatement(
 
   return definePreparedQuery(statementName, db =>
     db
-      .select({
-        ...convertToExpressions(summaryColumns),
-        sortKeys: convertToExpressions(sortOrders[sort].keyColumns),
-        availableQty,
-        isAtScanLimit,
-      })
+      .select({row: buildListRowSql(sort), isAtScanLimit})
       .from(scannedItems)
       .where(
         and(
@@ -132,7 +112,7 @@ export async function scanItemRows(
   statementsByName.set(statementName, executeScan);
 
   const [cursorKey0, cursorKey1, cursorKey2] = search.cursorKeys;
-  const rows = await executeScan(db, {
+  const results = await executeScan(db, {
     ...search,
     cursorKey0,
     cursorKey1,
@@ -140,6 +120,9 @@ export async function scanItemRows(
     maxScannedRows,
     patterns: search.keywords.map(buildSubstringPattern),
   });
-  const isComplete = !rows.at(-1)?.isAtScanLimit;
-  return {rows: isComplete ? rows : rows.slice(0, -1), isComplete};
+  // The row at the limit is returned whether it matches or not.
+  return {
+    rows: results.filter(result => !result.isAtScanLimit).map(({row}) => row),
+    isComplete: !results.at(-1)?.isAtScanLimit,
+  };
 }

@@ -1,3 +1,4 @@
+import {crc32} from 'node:zlib';
 import {normalizeSearchText} from '@lendcrate/domain';
 import type {ItemRow} from './tables';
 
@@ -49,6 +50,25 @@ export function listSearchGrams(text: string): string[] {
     }
   }
   return [...grams];
+}
+
+export const MAX_PAIRED_HASHTAG_COUNT = 8;
+/** Replaces the pairs of an item that has more than MAX_PAIRED_HASHTAG_COUNT hashtags. */
+export const UNPAIRED_HASHTAGS_TOKEN = '#unpaired';
+
+/**
+ * One token for each pair of hashtags, so the index finds that two frequent hashtags share
+ * no item without intersecting their entries. A checksum collision only adds a candidate.
+ */
+export function listHashtagPairTokens(hashtags: string[]): string[] {
+  if (hashtags.length > MAX_PAIRED_HASHTAG_COUNT) {
+    return [UNPAIRED_HASHTAGS_TOKEN];
+  }
+  return hashtags.flatMap(first =>
+    hashtags
+      .filter(second => first < second)
+      .map(second => `#${crc32(`${first} ${second}`).toString(36)}`),
+  );
 }
 
 /** Whether pg_trgm extracts a trigram from keyword under every database locale. */

@@ -1,9 +1,4 @@
-import {
-  idSchema,
-  instantSchema,
-  isStorableText,
-  type ItemSort,
-} from '@lendcrate/domain';
+import {idSchema, isStorableText, type ItemSort} from '@lendcrate/domain';
 import {asc, desc, sql, type SQL} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 import * as z from 'zod';
@@ -11,7 +6,7 @@ import {itemGroups} from './tables';
 
 interface SortOrder {
   /** The sort keys that precede the item id. */
-  keyColumns: Record<string, PgColumn>;
+  keyColumns: PgColumn[];
   isDescending: boolean;
   /** The sort's name, its keys and the item id. */
   cursorSchema: z.ZodType<[ItemSort, ...unknown[]]>;
@@ -19,21 +14,20 @@ interface SortOrder {
 
 const {createdAt, likeCount, completedLoanCount, sortName} = itemGroups;
 
+const instantKeySchema = z.iso
+  .datetime({offset: true})
+  .transform(instant => new Date(instant));
 export const countKeySchema = z.int32().min(0);
 export const textKeySchema = z.string().refine(isStorableText);
 
 export const sortOrders: Record<ItemSort, SortOrder> = {
   newest: {
-    keyColumns: {createdAt},
+    keyColumns: [createdAt],
     isDescending: true,
-    cursorSchema: z.tuple([
-      z.literal('newest'),
-      instantSchema.refine(instant => instant >= '0001'),
-      idSchema,
-    ]),
+    cursorSchema: z.tuple([z.literal('newest'), instantKeySchema, idSchema]),
   },
   popular: {
-    keyColumns: {likeCount, completedLoanCount},
+    keyColumns: [likeCount, completedLoanCount],
     isDescending: true,
     cursorSchema: z.tuple([
       z.literal('popular'),
@@ -43,14 +37,14 @@ export const sortOrders: Record<ItemSort, SortOrder> = {
     ]),
   },
   name: {
-    keyColumns: {sortName},
+    keyColumns: [sortName],
     isDescending: false,
     cursorSchema: z.tuple([z.literal('name'), textKeySchema, idSchema]),
   },
 };
 
 export function listSortColumns(sort: ItemSort): PgColumn[] {
-  return [...Object.values(sortOrders[sort].keyColumns), itemGroups.itemId];
+  return [...sortOrders[sort].keyColumns, itemGroups.itemId];
 }
 
 export function buildOrderSql(sort: ItemSort): SQL {

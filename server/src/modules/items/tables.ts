@@ -97,8 +97,8 @@ export const itemGroups = pgTable(
     /** Normalised with normalizeHashtag. */
     hashtags: text().array().notNull(),
     searchText: text().notNull(),
-    /** The space-separated 1- and 2-character substrings of searchText, for keywords that have no trigram. */
-    searchGrams: createKeyColumn().notNull(),
+    /** Space-separated: listSearchGrams of searchText and listHashtagPairTokens of hashtags. */
+    searchTokens: createKeyColumn().notNull(),
   },
   table => [
     primaryKey({columns: [table.itemId, table.groupId]}),
@@ -139,10 +139,12 @@ export const itemGroups = pgTable(
     index('item_groups_search')
       .using(
         'gin',
-        sql`(array[group_id])`,
+        // GIN tests its columns in order, and an absent token ends the scan soonest.
+        sql`string_to_array(search_tokens, ' ')`,
         table.hashtags,
         table.searchText.op('gin_trgm_ops'),
-        sql`string_to_array(search_grams, ' ')`,
+        // As an array, so that a search's condition matches no B-tree.
+        sql`(array[group_id, folder_id])`,
       )
       // Every search reads the whole pending list, whose default limit is 4096 kB.
       .with({gin_pending_list_limit: 512})

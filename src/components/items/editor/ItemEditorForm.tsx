@@ -5,7 +5,7 @@ import {Card} from '../../common/Card';
 import {FormTextField} from '../../common/FormTextField';
 import {PageContainer} from '../../common/PageContainer';
 import {ImageField} from '../../images/ImageField';
-import {FormActions} from '../FormActions';
+import {FormActions} from '../../forms/FormActions';
 import {ArchiveItemButton} from './ArchiveItemButton';
 import {BlockedDatesCard} from './BlockedDatesCard';
 import {FieldRow} from './FieldRow';

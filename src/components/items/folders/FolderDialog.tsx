@@ -11,7 +11,7 @@ import {useZodForm} from '../../../hooks/useZodForm';
 import {Dialog} from '../../common/Dialog';
 import {FormTextField} from '../../common/FormTextField';
 import {SelectField} from '../../common/SelectField';
-import {FormActions} from '../FormActions';
+import {FormActions} from '../../forms/FormActions';
 import {buildFolderOptions} from './folderOptions';
 
 interface FolderDialogProps {
