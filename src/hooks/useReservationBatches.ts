@@ -12,7 +12,8 @@ import {
   type BatchTransition,
 } from '../services/reservationBatchesApi';
 import {useApiMutation, type ApiMutation} from './useApiMutation';
-import {loanQueryKeys, uncachedQueryOptions} from './useReservations';
+import {useLiveQuote, type LiveQuote} from './useLiveQuote';
+import {loanQueryKeys} from './useReservations';
 
 export function useBatchReservations(
   batchId: string | null | undefined,
@@ -27,17 +28,10 @@ export function useBatchReservations(
   });
 }
 
-/** Disabled while input is null. The query's error is the refusal. */
 export function useBatchCheck(
   input: ReservationBatchInput | null,
-): UseQueryResult<null> {
-  return useQuery({
-    queryKey: ['reservations', 'batchCheck', input],
-    queryFn: input
-      ? ({signal}) => checkReservationBatch(input, signal).then(() => null)
-      : skipToken,
-    ...uncachedQueryOptions,
-  });
+): LiveQuote<void> {
+  return useLiveQuote(input, checkReservationBatch);
 }
 
 export function useCreateReservationBatch(): ApiMutation<

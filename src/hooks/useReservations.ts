@@ -13,7 +13,6 @@ import type {
   ReservationView,
 } from '@lendcrate/domain';
 import {
-  skipToken,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -34,18 +33,16 @@ import {
   type TransitionRequest,
 } from '../services/reservationsApi';
 import {useApiMutation, type ApiMutation} from './useApiMutation';
+import {
+  uncachedQueryOptions,
+  useLiveQuote,
+  type LiveQuote,
+} from './useLiveQuote';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 
 /** The key prefixes of every query that depends on reservations. */
 export const loanQueryKeys = [['reservations'], ['items']] as const;
 export const reservationListsQueryKey = ['reservations', 'lists'] as const;
-
-/** For results that are valid only at the time of the request. */
-export const uncachedQueryOptions = {
-  staleTime: 0,
-  gcTime: 0,
-  meta: {persist: false},
-} as const;
 
 /** Jobs and other users change statuses while a screen is open. */
 export const LOAN_REFETCH_INTERVAL_MS = 60_000;
@@ -94,13 +91,8 @@ export function useReservation(
   });
 }
 
-/** Disabled while input is null. The query's error is the refusal. */
-export function useQuote(input: QuoteInput | null): UseQueryResult<Quote> {
-  return useQuery({
-    queryKey: ['reservations', 'quote', input],
-    queryFn: input ? ({signal}) => fetchQuote(input, signal) : skipToken,
-    ...uncachedQueryOptions,
-  });
+export function useQuote(input: QuoteInput | null): LiveQuote<Quote> {
+  return useLiveQuote(input, fetchQuote);
 }
 
 export function useExtensionOptions(

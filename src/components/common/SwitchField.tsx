@@ -38,6 +38,7 @@ export function SwitchField({
         value={value}
         onValueChange={onChange}
         disabled={disabled}
+        thumbColor={value ? colors.primaryFill : colors.white}
         trackColor={{false: colors.inputOutline, true: colors.switchTrack}}
       />
     </View>

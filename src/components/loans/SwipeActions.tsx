@@ -1,7 +1,7 @@
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles, radii, spacing} from '../../theme';
 import {Icon} from '../common/Icon';
@@ -24,6 +24,8 @@ export function SwipeActions({
   children,
 }: SwipeActionsProps): ReactElement {
   const styles = useStyles();
+  // A mouse drag ends with a click, which must not reach children.
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function renderActions(
     _progress: unknown,
@@ -56,15 +58,18 @@ export function SwipeActions({
 
   return (
     <ReanimatedSwipeable
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       overshootRight={false}
       renderRightActions={renderActions}
       containerStyle={styles.container}>
-      {children}
+      <View style={isSwiped && styles.swiped}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  swiped: {pointerEvents: 'box-only'},
   container: {borderRadius: radii.card},
   // The margin keeps the fill from showing through the row's anti-aliased corners.
   actions: {

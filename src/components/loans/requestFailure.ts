@@ -1,16 +1,13 @@
 import {hashKey} from '@tanstack/react-query';
+import type {LiveQuote} from '../../hooks/useLiveQuote';
 import {isRetryableError} from '../../utils/ApiError';
 
-interface RequestFailure {
-  error: Error | null;
-  /** The quote was refused, so submitting input would be too. */
-  isRefused: boolean;
-}
+type RequestFailure = Pick<LiveQuote<unknown>, 'error' | 'isRefused'>;
 
 /** Combines the errors of a live quote and of the last submission, which counts only while input is unchanged. */
 export function getRequestFailure(
   input: object | null,
-  quote: {error: Error | null},
+  quote: RequestFailure,
   submission: {error: Error | null; variables: object | undefined},
 ): RequestFailure {
   const isCurrent =
@@ -23,6 +20,6 @@ export function getRequestFailure(
   }
   return {
     error: quote.error ?? submissionError,
-    isRefused: quote.error !== null && !isRetryableError(quote.error),
+    isRefused: quote.isRefused,
   };
 }

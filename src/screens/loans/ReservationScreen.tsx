@@ -10,6 +10,7 @@ import {LoanOverview} from '../../components/loans/LoanOverview';
 import {OfflineNote} from '../../components/loans/OfflineNote';
 import {TimeZoneNote} from '../../components/loans/TimeZoneNote';
 import {PaymentStatus} from '../../components/payments/PaymentStatus';
+import {useRefetchActiveQueries} from '../../hooks/useRefetchActiveQueries';
 import {useReservation} from '../../hooks/useReservations';
 import type {ScreenProps} from '../../navigation/types';
 
@@ -18,8 +19,9 @@ export default function ReservationScreen({
 }: ScreenProps<'Reservation'>): ReactElement {
   const {reservationId} = route.params;
   const query = useReservation(reservationId);
+  const refetchActiveQueries = useRefetchActiveQueries();
   return (
-    <PageContainer key={reservationId} onRefresh={query.refetch}>
+    <PageContainer key={reservationId} onRefresh={refetchActiveQueries}>
       <QueryState query={query}>
         {reservation => (
           <>
