@@ -1,10 +1,10 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useController} from 'react-hook-form';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {Platform, StyleSheet, TextInput, View} from 'react-native';
 import type {ZodType} from 'zod';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useZodForm} from '../../hooks/useZodForm';
-import {fontSizes, layoutStyles, sizes, spacing, useColors} from '../../theme';
+import {layoutStyles, sizes, spacing, useColors} from '../../theme';
 import {Button} from '../common/Button';
 import {FieldMessage} from '../common/FieldMessage';
 import {useFieldStyles} from '../common/fieldStyles';
@@ -87,7 +87,10 @@ export function Composer({
             style={[
               fieldStyles.input,
               styles.input,
-              {height: draft ? contentHeight : sizes.touchTarget},
+              // A native input grows by itself; a textarea does not.
+              Platform.OS === 'web' && {
+                height: draft ? contentHeight : sizes.touchTarget,
+              },
             ]}
           />
         </View>

@@ -7,22 +7,13 @@ import {Text} from '../common/Text';
 import {ImageStrip} from '../images/ImageStrip';
 import {useAuthorName} from './useAuthorName';
 
-interface MessageBubbleProps {
-  message: Message;
-  onLayout: () => void;
-}
-
-export function MessageBubble({
-  message,
-  onLayout,
-}: MessageBubbleProps): ReactElement {
+export function MessageBubble({message}: {message: Message}): ReactElement {
   const styles = useStyles();
   const {formatInstant} = useFormatters();
   const authorName = useAuthorName(message);
   return (
     <View
       role="listitem"
-      onLayout={onLayout}
       style={[styles.bubble, message.isOwn && styles.ownBubble]}>
       <View style={[layoutStyles.wrappingRow, styles.header]}>
         <Text bold numberOfLines={1} style={layoutStyles.shrink}>
@@ -42,7 +33,9 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: '85%',
     gap: spacing.sm,
     padding: spacing.md,
+    borderWidth: 1,
     borderRadius: radii.card,
+    borderColor: colors.divider,
     backgroundColor: colors.card,
   },
   ownBubble: {alignSelf: 'flex-end', backgroundColor: colors.primaryTint},

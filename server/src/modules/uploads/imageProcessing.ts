@@ -6,6 +6,8 @@ export const STORED_IMAGE_TYPE = 'image/jpeg';
 const IMAGE_SIZE_PX = 2048;
 const THUMBNAIL_SIZE_PX = 400;
 const MAX_PIXEL_COUNT = MAX_UPLOAD_MEGAPIXELS * 1_000_000;
+/** A progressive or interlaced image is held in memory whole, so larger ones are decoded one at a time. */
+const MAX_CONCURRENT_PIXEL_COUNT = 16_000_000;
 const DECODE_TIMEOUT_SECONDS = 12;
 
 /** libvips loaders by sharp's format name. sharp reports AVIF as heif. */
@@ -17,6 +19,9 @@ const RASTER_LOADERS = {
   tiff: 'VipsForeignLoadTiffBuffer',
   heif: 'VipsForeignLoadHeifBuffer',
 };
+
+// No upload is decoded twice, and libvips does not count a cached decoder's buffers toward its cache limit.
+sharp.cache(false);
 
 export interface ProcessedImage {
   image: Buffer;
@@ -37,7 +42,7 @@ function throwInvalidImage(): never {
 }
 
 /** Reads only the header, so an oversized image is refused before it is decoded. */
-async function validateHeader(content: Buffer): Promise<void> {
+async function readPixelCount(content: Buffer): Promise<number> {
   if (content.length === 0) {
     throwInvalidImage();
   }
@@ -56,6 +61,7 @@ async function validateHeader(content: Buffer): Promise<void> {
       {details: {maximum: MAX_UPLOAD_MEGAPIXELS}},
     );
   }
+  return width * height;
 }
 
 /** sharp converts to sRGB and omits all metadata by default. */
@@ -68,10 +74,20 @@ function encodeJpeg(content: Buffer, maxSizePx: number): Promise<Buffer> {
     .toBuffer();
 }
 
+let decodeQueue: Promise<unknown> = Promise.resolve();
+
+function enqueueDecode(decodeImage: () => Promise<Buffer>): Promise<Buffer> {
+  const image = decodeQueue.then(decodeImage);
+  decodeQueue = Promise.allSettled([image]);
+  return image;
+}
+
 export async function processImage(content: Buffer): Promise<ProcessedImage> {
-  await validateHeader(content);
-  const image = await encodeJpeg(content, IMAGE_SIZE_PX).catch(
-    throwInvalidImage,
-  );
+  const pixelCount = await readPixelCount(content);
+  const decodeImage = (): Promise<Buffer> =>
+    encodeJpeg(content, IMAGE_SIZE_PX).catch(throwInvalidImage);
+  const image = await (pixelCount > MAX_CONCURRENT_PIXEL_COUNT
+    ? enqueueDecode(decodeImage)
+    : decodeImage());
   return {image, thumbnail: await encodeJpeg(image, THUMBNAIL_SIZE_PX)};
 }
