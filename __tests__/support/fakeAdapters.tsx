@@ -22,7 +22,7 @@ function createEmitter<Value>() {
       };
     },
     emit: (value: Value) =>
-      act(async () => listeners.forEach(listener => listener(value))),
+      act(() => listeners.forEach(listener => listener(value))),
   };
 }
 
