@@ -41,7 +41,13 @@ export default defineConfig(({command}) => {
       },
     },
     build: {
-      rolldownOptions: {moduleTypes},
+      rolldownOptions: {
+        moduleTypes,
+        // React Native Elements does not declare that its unused components can be dropped.
+        treeshake: {
+          moduleSideEffects: [{test: /@rneui\//, sideEffects: false}],
+        },
+      },
       // test/browser/firstVisit.spec.ts limits the transferred size instead.
       chunkSizeWarningLimit: 1500,
       reportCompressedSize: false,

@@ -14,9 +14,16 @@ import {useRequiredContext} from './useRequiredContext';
 export const ACTIVE_GROUP_KEY = 'session.activeGroupId';
 
 interface ActiveGroupContextValue {
+  groupId: string | null;
+  setActiveGroupId: (groupId: string) => void;
+}
+
+interface ActiveGroup extends Pick<
+  ActiveGroupContextValue,
+  'setActiveGroupId'
+> {
   /** The group of the last selected tab, or the first group. */
   activeGroup: Group | undefined;
-  setActiveGroupId: (groupId: string) => void;
 }
 
 const ActiveGroupContext = createContext<ActiveGroupContextValue | null>(null);
@@ -25,23 +32,27 @@ export function ActiveGroupProvider({
   initialGroupId,
   children,
 }: PropsWithChildren<{initialGroupId: string | null}>): ReactElement {
-  const {data: groups} = useGroups();
   const [groupId, setGroupId] = useState(initialGroupId);
-  const activeGroup =
-    groups?.find(group => group.id === groupId) ?? groups?.[0];
-
   const setActiveGroupId = useCallback((nextGroupId: string) => {
     setGroupId(nextGroupId);
     void writeStoredValue(ACTIVE_GROUP_KEY, nextGroupId);
   }, []);
   const value = useMemo(
-    () => ({activeGroup, setActiveGroupId}),
-    [activeGroup, setActiveGroupId],
+    () => ({groupId, setActiveGroupId}),
+    [groupId, setActiveGroupId],
   );
 
   return <ActiveGroupContext value={value}>{children}</ActiveGroupContext>;
 }
 
-export function useActiveGroup(): ActiveGroupContextValue {
-  return useRequiredContext(ActiveGroupContext, 'ActiveGroupProvider');
+export function useActiveGroup(): ActiveGroup {
+  const {groupId, setActiveGroupId} = useRequiredContext(
+    ActiveGroupContext,
+    'ActiveGroupProvider',
+  );
+  const {data: groups} = useGroups();
+  return {
+    activeGroup: groups?.find(group => group.id === groupId) ?? groups?.[0],
+    setActiveGroupId,
+  };
 }

@@ -1,4 +1,5 @@
 import {useEffect, useState, type ReactElement} from 'react';
+import {ScreenFailure} from '../components/app/ScreenFailure';
 import {LoadingIndicator} from '../components/common/LoadingIndicator';
 import {
   getLoadedScreen,
@@ -9,27 +10,27 @@ import type {RouteName, ScreenProps} from './types';
 
 interface LoadState {
   Screen?: ScreenComponent;
-  error?: unknown;
+  hasFailed?: boolean;
 }
 
 /** React.lazy would show its fallback for at least 300 ms, even for a preloaded screen. */
 export function LazyScreen(props: ScreenProps<RouteName>): ReactElement {
   const {name} = props.route;
-  const [{Screen, error}, setLoadState] = useState<LoadState>({
+  const [{Screen, hasFailed}, setLoadState] = useState<LoadState>({
     Screen: getLoadedScreen(name),
   });
 
   useEffect(() => {
-    if (!Screen) {
+    if (!Screen && !hasFailed) {
       loadScreen(name).then(
         screen => setLoadState({Screen: screen}),
-        (loadError: unknown) => setLoadState({error: loadError}),
+        () => setLoadState({hasFailed: true}),
       );
     }
-  }, [Screen, name]);
+  }, [Screen, hasFailed, name]);
 
-  if (error) {
-    throw error;
+  if (hasFailed) {
+    return <ScreenFailure onRetry={() => setLoadState({})} />;
   }
   return Screen ? <Screen {...props} /> : <LoadingIndicator />;
 }

@@ -5,7 +5,7 @@ interface BoundaryState {
   hasError: boolean;
 }
 
-/** Confines a failed download or render to its screen, so that the rest of the stack stays usable. */
+/** Confines a render error to its screen, so that the rest of the stack stays usable. */
 export class ScreenErrorBoundary extends Component<
   PropsWithChildren,
   BoundaryState

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import type {ZodForm} from '../../hooks/useZodForm';
-import {isRetryableError} from '../../utils/ApiError';
 import {Button} from '../common/Button';
-import {InlineError} from '../common/InlineError';
+import {SubmitError} from '../forms/SubmitError';
 
 interface SubmitButtonProps {
   title: string;
@@ -11,17 +10,11 @@ interface SubmitButtonProps {
 }
 
 /** A form's main button, under the error of its last submission. */
-export function SubmitButton({
-  title,
-  form: {submit, isSubmitting, submitError},
-}: SubmitButtonProps): ReactElement {
+export function SubmitButton({title, form}: SubmitButtonProps): ReactElement {
   return (
     <>
-      <InlineError
-        error={submitError}
-        onRetry={isRetryableError(submitError) ? submit : undefined}
-      />
-      <Button title={title} loading={isSubmitting} onPress={submit} />
+      <SubmitError form={form} />
+      <Button title={title} loading={form.isSubmitting} onPress={form.submit} />
     </>
   );
 }

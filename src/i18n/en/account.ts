@@ -19,6 +19,6 @@ export const account = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'You leave all your groups, and your name and email address are erased. Loan and payment records stay, without your name. This can’t be undone.',
+      'You leave all your groups, and your name, email address, comments and reviews are erased. Loan records, their messages and payments stay, without your name. This can’t be undone.',
   },
 };

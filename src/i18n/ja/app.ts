@@ -3,7 +3,7 @@ import type {app as en} from '../en/app';
 export const app: typeof en = {
   name: 'Lendcrate',
   offline: 'オフライン',
-  offlineDetail: '保存済みのデータを表示しています',
+  offlineDetail: '保存データを表示中',
   back: '戻る',
   goHome: 'ホームへ',
   screenFailed: {

@@ -3,7 +3,7 @@ import type {groups as en} from '../en/groups';
 export const groups: typeof en = {
   titles: {
     Home: 'ホーム',
-    GroupPicker: 'グループ一覧',
+    GroupPicker: 'グループ',
     CreateGroup: 'グループを作成',
     Manage: '管理',
     GroupSettings: 'グループ設定',
@@ -13,7 +13,7 @@ export const groups: typeof en = {
   membership_one: '{{role}} · {{count}}人',
   membership_other: '{{role}} · {{count}}人',
   picker: {
-    emptyTitle: 'グループを作成するか、参加しましょう',
+    emptyTitle: 'グループを作成または参加',
     anotherGroup: 'グループを追加',
     explanation:
       'グループは、物を共有する職場・サークル・クラスなどの集まりです。自分で作成するか、管理者から届いた招待で参加できます。',
@@ -30,7 +30,7 @@ export const groups: typeof en = {
     timeZoneHint: '貸出日はこのタイムゾーンで区切られます。',
     currency: '通貨',
     currencyHint: '有料で貸し出す場合にのみ使われます。',
-    userReturn: 'メンバーが自分で返却を完了できる',
+    userReturn: 'メンバー自身で返却を完了',
     userReturnHint:
       'オフにすると、返却のたびに管理者が確認します。アイテムごとに変更できます。',
   },

@@ -17,8 +17,9 @@ export default function HomeScreen({
   const groupsQuery = useGroups();
   const {activeGroup, setActiveGroupId} = useActiveGroup();
   const requestedGroupId = route.params?.groupId;
-  const selectedGroupId = (useGroup(requestedGroupId) ?? activeGroup)?.id;
   const {data: groups, isFetching} = groupsQuery;
+  const requestedGroup = useGroup(requestedGroupId);
+  const selectedGroupId = (requestedGroup ?? activeGroup)?.id;
 
   useEffect(() => {
     if (selectedGroupId) {
