@@ -1,12 +1,8 @@
+import type {Quote, QuoteInput} from '@lendcrate/domain';
 import {skipToken, useQuery} from '@tanstack/react-query';
+import {fetchQuote} from '../services/reservationsApi';
 import {ApiError, isRetryableError} from '../utils/ApiError';
-
-/** For results that are valid only at the time of the request. */
-export const uncachedQueryOptions = {
-  staleTime: 0,
-  gcTime: 0,
-  meta: {persist: false},
-} as const;
+import {uncachedQueryOptions} from './useReservations';
 
 export interface LiveQuote<Result> {
   data: Result | undefined;
@@ -54,4 +50,8 @@ export function useLiveQuote<Input, Result>(
     isPending,
     refetch,
   };
+}
+
+export function useQuote(input: QuoteInput | null): LiveQuote<Quote> {
+  return useLiveQuote(input, fetchQuote);
 }

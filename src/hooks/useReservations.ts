@@ -5,8 +5,6 @@ import type {
   LoanSummary,
   MessageContent,
   Page,
-  Quote,
-  QuoteInput,
   RepairInput,
   Reservation,
   ReservationInput,
@@ -27,22 +25,23 @@ import {
   fetchExtensionOptions,
   fetchOwnLoanSummary,
   fetchOwnReservations,
-  fetchQuote,
   fetchReservation,
   reportCondition,
   type TransitionRequest,
 } from '../services/reservationsApi';
 import {useApiMutation, type ApiMutation} from './useApiMutation';
-import {
-  uncachedQueryOptions,
-  useLiveQuote,
-  type LiveQuote,
-} from './useLiveQuote';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 
 /** The key prefixes of every query that depends on reservations. */
 export const loanQueryKeys = [['reservations'], ['items']] as const;
 export const reservationListsQueryKey = ['reservations', 'lists'] as const;
+
+/** For results that are valid only at the time of the request. */
+export const uncachedQueryOptions = {
+  staleTime: 0,
+  gcTime: 0,
+  meta: {persist: false},
+} as const;
 
 /** Jobs and other users change statuses while a screen is open. */
 export const LOAN_REFETCH_INTERVAL_MS = 60_000;
@@ -89,10 +88,6 @@ export function useReservation(
         ? PENDING_PAYMENT_REFETCH_INTERVAL_MS
         : LOAN_REFETCH_INTERVAL_MS,
   });
-}
-
-export function useQuote(input: QuoteInput | null): LiveQuote<Quote> {
-  return useLiveQuote(input, fetchQuote);
 }
 
 export function useExtensionOptions(
