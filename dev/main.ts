@@ -24,6 +24,8 @@ runProgram(async () => {
         server: {middlewareMode: true, hmr: {server: httpServer}},
       });
       return (request, response, next) => {
+        // Hot reloading needs inline scripts and a WebSocket.
+        response.removeHeader('Content-Security-Policy');
         // Vite removes its base path itself.
         request.url = request.originalUrl;
         vite.middlewares(request, response, next);
