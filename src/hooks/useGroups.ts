@@ -24,6 +24,8 @@ export function useGroups(): UseQueryResult<Group[]> {
     queryKey: groupsQueryKey,
     queryFn: ({signal}) => fetchGroups(signal),
     enabled: profile !== null,
+    // No cached item list can be shown without its group.
+    meta: {isEssential: true},
   });
 }
 

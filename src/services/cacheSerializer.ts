@@ -34,11 +34,22 @@ function trimQuery(query: DehydratedQuery): DehydratedQuery {
   };
 }
 
-/** Serialises the most recently fetched queries that fit within the limits. */
+function comparePriority(
+  left: DehydratedQuery,
+  right: DehydratedQuery,
+): number {
+  return (
+    Number(Boolean(right.meta?.isEssential)) -
+      Number(Boolean(left.meta?.isEssential)) ||
+    right.state.dataUpdatedAt - left.state.dataUpdatedAt
+  );
+}
+
+/** Serialises the queries that fit within the limits: essential ones, then the most recently fetched. */
 export function serializeCache(client: PersistedClient): string {
   let remainingCharacters = MAX_CACHE_CHARACTERS;
   const queries = [...client.clientState.queries]
-    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .sort(comparePriority)
     .slice(0, MAX_CACHED_QUERIES)
     .map(trimQuery)
     .filter(query => {

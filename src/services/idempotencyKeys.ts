@@ -1,5 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-import {isRetryableError} from '../utils/ApiError';
+import {hasErrorCode, isRetryableError} from '../utils/ApiError';
 
 /** An identical request sent later than this after the last attempt is a new request. */
 const RETRY_WINDOW_MS = 30 * 60_000;
@@ -26,7 +26,11 @@ export async function sendIdempotently<Result>(
     unsettledRequests.delete(fingerprint);
     return result;
   } catch (error) {
-    if (!isRetryableError(error)) {
+    // These two refusals say nothing about the outcome of an earlier attempt.
+    if (
+      !isRetryableError(error) &&
+      !hasErrorCode(error, 'rate_limited', 'concurrent_update')
+    ) {
       unsettledRequests.delete(fingerprint);
     }
     throw error;

@@ -6,6 +6,7 @@ import {resolveLocale, useAppearance} from '../../context/AppearanceContext';
 import {usePlatform} from '../../context/PlatformContext';
 import {useSession} from '../../context/SessionContext';
 import {useUpdateProfile} from '../../hooks/useProfile';
+import {languageNames} from '../../i18n';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {layoutStyles} from '../../theme';
 import {Card} from '../common/Card';
@@ -62,7 +63,7 @@ export function PreferencesCard(): ReactElement {
             label:
               value === 'system'
                 ? t('account.appearances.system')
-                : t('account.languageName', {lng: value}),
+                : languageNames[value],
           }))}
           value={preferences.language}
           onChange={handleLanguageChange}

@@ -18,7 +18,16 @@ function pickSettings({
   return {name, timeZone, currency, userReturnDefault};
 }
 
-export function GroupSettingsForm({group}: {group: Group}): ReactElement {
+interface GroupSettingsFormProps {
+  group: Group;
+  /** Unsaved changes to a group that is being deleted need no confirmation. */
+  isDeleting: boolean;
+}
+
+export function GroupSettingsForm({
+  group,
+  isDeleting,
+}: GroupSettingsFormProps): ReactElement {
   const {t} = useTranslation();
   const showToast = useToast();
   const updateGroup = useUpdateGroup(group.id);
@@ -29,7 +38,7 @@ export function GroupSettingsForm({group}: {group: Group}): ReactElement {
     resetOptions: {keepDirtyValues: true, keepErrors: true},
     onSubmit: saveSettings,
   });
-  useDiscardGuard(settingsForm.form.formState.isDirty);
+  useDiscardGuard(settingsForm.form.formState.isDirty && !isDeleting);
 
   async function saveSettings(values: GroupInput): Promise<void> {
     const saved = await updateGroup.mutateAsync(values);

@@ -5,7 +5,6 @@ export const account = {
   appearance: 'Appearance',
   appearances: {system: 'System', light: 'Light', dark: 'Dark'},
   language: 'Language',
-  languageName: 'English',
   leave: {
     action: 'Leave',
     label: 'Leave {{name}}',

@@ -7,7 +7,6 @@ export const account: typeof en = {
   appearance: '外観',
   appearances: {system: '自動', light: 'ライト', dark: 'ダーク'},
   language: '言語',
-  languageName: '日本語',
   leave: {
     action: '退会',
     label: '{{name}}を退会',

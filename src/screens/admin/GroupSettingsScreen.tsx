@@ -41,7 +41,10 @@ export default function GroupSettingsScreen({
   }
   return (
     <PageContainer>
-      <GroupSettingsForm group={group} />
+      <GroupSettingsForm
+        group={group}
+        isDeleting={deleteGroup.isPending || deleteGroup.isSuccess}
+      />
       <Card>
         <AdminLinkRow routeName="Folders" groupId={group.id} />
       </Card>
