@@ -180,7 +180,7 @@ export const imports = {
     capacity_other:
       'This group has room for {{count, number}} more members or cards.',
     toIssue: 'To issue',
-    remaining: 'Places left after',
+    remaining: 'Room left',
     createsTitle: 'New cards',
     confirm_one: 'Issue {{count}} card',
     confirm_other: 'Issue {{count}} cards',
