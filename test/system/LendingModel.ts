@@ -220,7 +220,7 @@ export class LendingModel {
       : this.checkPeriod(
           reservation,
           {firstDay, lastDay},
-          listDays(reservation.lastDay + 1, lastDay),
+          listDays(Math.max(reservation.lastDay + 1, this.today), lastDay),
         );
     if (!errorCode) {
       Object.assign(reservation, {

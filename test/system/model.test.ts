@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
+import {waitForIdleQueue} from '../../dev/jobControl';
 import {completeOnboarding} from '../../dev/paymentPages';
 import {buildDays, getDate} from '../support/lending';
 import {getProcessorAmounts} from '../support/payments';
@@ -61,6 +62,7 @@ async function createSystem() {
 }
 
 async function expectStoredState({model, group}) {
+  await waitForIdleQueue(server.runtime);
   const rows = await server.queryRows(
     'select * from reservations where group_id = $1',
     [group.id],

@@ -19,8 +19,8 @@ export interface ActionContext {
     isOwn: boolean;
     isManager: boolean;
     canEditItem: boolean;
-    /** The borrower's membership has ended. They can still return the loan. */
-    isFormerMember: boolean;
+    /** The borrower's membership has ended, or the item no longer admits non-members. They can still return the loan. */
+    isAccessRevoked: boolean;
   };
   now: number;
 }
@@ -33,7 +33,8 @@ export function listReservationActions({
   now,
 }: ActionContext): ReservationAction[] {
   const {status, returnedAt, conditionNote} = reservation;
-  const canReserve = access.isOwn && !access.isFormerMember && !item.isArchived;
+  const canReserve =
+    access.isOwn && !access.isAccessRevoked && !item.isArchived;
   const isExtensible = canApplyTransition('extend', status);
   const isFree = isFreeReservation(reservation, item);
   const isAllowed: Record<ReservationAction, boolean> = {
@@ -43,7 +44,7 @@ export function listReservationActions({
     confirm: access.isManager && canApplyTransition('confirm', status),
     reject: access.isManager && canApplyTransition('reject', status),
     cancel: canApplyTransition('cancel', status),
-    extend: isExtensible && isFree && !access.isFormerMember,
+    extend: isExtensible && isFree && !access.isAccessRevoked,
     reserveFollowOn: canReserve && isExtensible && !isFree,
     reserveAgain:
       canReserve && (status === 'returned' || status === 'cancelled'),

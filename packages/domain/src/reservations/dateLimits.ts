@@ -104,6 +104,16 @@ function checkHourlyLimits(item: LendableItem, period: HourlyPeriod): void {
   }
 }
 
+/** Whether the item's hourly and maxDays settings allow period. */
+export function isWithinItemLimits(
+  item: LendableItem,
+  period: Period,
+): boolean {
+  return isHourlyPeriod(period)
+    ? item.hourly
+    : countDays(period.startDate, period.endDate) <= item.maxDays;
+}
+
 /** The date limits that do not depend on the current time. Throws a 422. */
 export function checkPeriodLimits(item: LendableItem, period: Period): void {
   if (isHourlyPeriod(period)) {

@@ -1,12 +1,8 @@
 import {getInterval, getPeriod} from '../time/intervals';
-import {
-  convertToLocalPeriod,
-  countPeriodDays,
-  isHourlyPeriod,
-} from '../time/periods';
+import {convertToLocalPeriod, isHourlyPeriod} from '../time/periods';
 import {getLocalDate, getSlotTime} from '../time/timeZones';
 import {checkAvailability, checkUnitsOnHand, isAvailable} from './availability';
-import {checkPeriodLimits} from './dateLimits';
+import {checkPeriodLimits, isWithinItemLimits} from './dateLimits';
 import {isFreeReservation} from './fees';
 import {requirePeriodFields} from './periodInput';
 import {createRefusal} from './refusals';
@@ -26,10 +22,11 @@ function resolveEarlyStart(
     : {...current, startDate: today};
   const {start} = getInterval(moved, item.timeZone);
   // An hourly fee is that of one day whatever its length; an added day changes any other fee.
-  const keepsLimitsAndFee = reservation.isHourly
-    ? item.hourly && startDate === today
-    : countPeriodDays(moved) <= item.maxDays &&
-      isFreeReservation(reservation, item);
+  const keepsLimitsAndFee =
+    isWithinItemLimits(item, moved) &&
+    (reservation.isHourly
+      ? startDate === today
+      : isFreeReservation(reservation, item));
   if (
     keepsLimitsAndFee &&
     isAvailable(schedule, {start, end: reservation.start}, reservation.qty)
@@ -96,8 +93,10 @@ export function resolveExtendedEnd(
       {field},
     );
   }
-  if (end > reservation.end) {
-    checkAvailability(schedule, {start: reservation.end, end}, reservation.qty);
+  // The elapsed part of an overdue loan's added period cannot conflict with anything.
+  const start = Math.max(reservation.end, schedule.now);
+  if (end > start) {
+    checkAvailability(schedule, {start, end}, reservation.qty);
   }
   return end;
 }

@@ -161,6 +161,6 @@ export function proposeExtendedPeriod(
   return truncatePeriod(
     schedule,
     {period, qty: reservation.qty},
-    reservation.end,
+    Math.max(reservation.end, schedule.now),
   );
 }

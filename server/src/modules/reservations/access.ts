@@ -11,6 +11,7 @@ import {
 } from '../../core/caller';
 import type {RateLimitName} from '../../http/rateLimits';
 import {findItemAccess} from '../items/access';
+import type {ReservationDetails} from './queries';
 import type {ScheduleRow} from './scheduleQueries';
 import type {ReservationRow} from './tables';
 
@@ -54,22 +55,29 @@ export function identifyBorrower(
   );
 }
 
-export function getReservationAccess(
+function canManageReservation(
   caller: Caller,
   reservation: ReservationRow,
-): ActionContext['access'] {
-  const isManager = hasGroupPermission(
+): boolean {
+  return hasGroupPermission(
     caller,
     [reservation.groupId, reservation.ownerGroupId],
     'manageLoans',
   );
+}
+
+export function getReservationAccess(
+  caller: Caller,
+  {reservation, item}: ReservationDetails,
+): ActionContext['access'] {
+  const isManager = canManageReservation(caller, reservation);
   return {
     isOwn: reservation.borrowerId === caller.actorId,
     isManager,
-    isFormerMember:
+    isAccessRevoked:
       !isManager &&
-      reservation.borrowerMembershipId !== null &&
-      !findMembership(caller, reservation.groupId),
+      !findMembership(caller, reservation.groupId) &&
+      (reservation.borrowerMembershipId !== null || !item.allowNonMembers),
     canEditItem: hasGroupPermission(
       caller,
       reservation.ownerGroupId,
@@ -82,8 +90,10 @@ export function canViewReservation(
   caller: Caller,
   reservation: ReservationRow,
 ): boolean {
-  const {isOwn, isManager} = getReservationAccess(caller, reservation);
-  return isOwn || isManager;
+  return (
+    reservation.borrowerId === caller.actorId ||
+    canManageReservation(caller, reservation)
+  );
 }
 
 /** Throws 404 unless the caller is the borrower or a manager. */
@@ -103,7 +113,7 @@ export function requireManager(
   caller: Caller,
   reservation: ReservationRow,
 ): void {
-  if (!getReservationAccess(caller, reservation).isManager) {
+  if (!canManageReservation(caller, reservation)) {
     throw new DomainError(
       'forbidden',
       `actorId ${caller.actorId} does not manage reservationId ${reservation.id}`,

@@ -58,10 +58,11 @@ export function getLocalPeriod({
 export function convertToReservation(
   {clock, config}: ServiceContext,
   caller: Caller,
-  {reservation, item, groupName, borrowerName}: ReservationDetails,
+  details: ReservationDetails,
 ): Reservation {
+  const {reservation, item, groupName, borrowerName} = details;
   const now = clock.now().getTime();
-  const access = getReservationAccess(caller, reservation);
+  const access = getReservationAccess(caller, details);
   const {status, paymentDeadline} = reservation;
   return {
     id: reservation.id,

@@ -65,10 +65,10 @@ export async function extendReservation(
   loanEnd: LoanEnd,
 ): Promise<ReservationDetails> {
   const state = convertToState(locked.reservation);
-  if (getReservationAccess(caller, state).isFormerMember) {
+  if (getReservationAccess(caller, locked).isAccessRevoked) {
     throw new DomainError(
       'forbidden',
-      `membershipId ${state.borrowerMembershipId} is revoked`,
+      `actorId ${caller.actorId} no longer has access to itemId ${state.itemId}`,
     );
   }
   if (!canApplyTransition('extend', state.status)) {

@@ -1,12 +1,12 @@
 import {OPEN_STATUSES} from '@lendcrate/domain';
 import type {EventHandlers} from '../../core/events';
+import {enqueueWaitlistChecks} from './jobs';
 import {deleteEntries} from './queries';
-import {publishAvailableEntries} from './service';
 
 export const waitlistEventHandlers: EventHandlers = {
   async reservationChanged(context, {reservation}) {
     if (!OPEN_STATUSES.includes(reservation.status)) {
-      await publishAvailableEntries(context, [reservation.itemId]);
+      await enqueueWaitlistChecks(context, [reservation.itemId]);
     }
   },
 
@@ -29,7 +29,7 @@ export const waitlistEventHandlers: EventHandlers = {
     const changedItemIds = changes
       .filter(({action}) => action === 'updated' || action === 'unblocked')
       .map(({item}) => item.id);
-    await publishAvailableEntries(context, changedItemIds);
+    await enqueueWaitlistChecks(context, changedItemIds);
   },
 
   async membershipChanged({db}, {membership}) {

@@ -1,6 +1,5 @@
 import {
   checkDateLimits,
-  convertToPeriod,
   createRefusal,
   DomainError,
   getDayEnd,
@@ -18,20 +17,16 @@ import {
 } from '@lendcrate/domain';
 import type {Caller} from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
-import {publishEvent} from '../../core/events';
 import {buildPage} from '../../database/pagination';
 import {requireUnarchivedItem} from '../reservations/creationService';
 import {
   getPeriodWindow,
-  getReservableWindow,
-  loadSchedule,
   lockVisibleSchedule,
-  type Schedule,
 } from '../reservations/scheduleService';
 import {getLocalPeriod} from '../reservations/service';
 import * as queries from './queries';
 
-function convertToEntry({
+export function convertToEntry({
   entry,
   item,
 }: queries.WaitlistEntryDetails): WaitlistEntry {
@@ -135,46 +130,4 @@ export async function deleteWaitlistEntry(
       `waitlistEntryId ${entryId} was not found`,
     );
   }
-}
-
-/** Call with the items locked. An entry is deleted as it is published, so it is published once. */
-export async function publishAvailableEntries(
-  context: ServiceContext,
-  itemIds: string[],
-): Promise<void> {
-  if (itemIds.length === 0) {
-    return;
-  }
-  const schedulesByItemId = new Map<string, Schedule>();
-  for (const row of await queries.listUnexpiredEntries(
-    context.db,
-    itemIds,
-    context.clock.now(),
-  )) {
-    const schedule =
-      schedulesByItemId.get(row.itemId) ??
-      (await loadSchedule(context, row.itemId, getReservableWindow(context)));
-    schedulesByItemId.set(row.itemId, schedule);
-    const entry = convertToEntry({entry: row, item: schedule.item});
-    const interval = getInterval(
-      convertToPeriod(entry),
-      schedule.item.timeZone,
-    );
-    if (
-      isAvailable(schedule, interval, row.qty) &&
-      (await queries.deleteEntries(context.db, {id: row.id})) > 0
-    ) {
-      await publishEvent(context, 'waitlistAvailable', {
-        borrowerId: row.borrowerId,
-        entry,
-      });
-    }
-  }
-}
-
-export function deleteExpiredWaitlistEntries({
-  db,
-  clock,
-}: ServiceContext): Promise<void> {
-  return queries.deleteExpiredEntries(db, clock.now());
 }

@@ -1,5 +1,6 @@
 import {MAX_WAITLIST_ENTRIES} from '@lendcrate/domain';
 import {expect, it} from 'vitest';
+import {waitForIdleQueue} from '../../../../dev/jobControl';
 import {
   buildDays,
   buildHours,
@@ -15,9 +16,13 @@ const server = useTestServer();
 
 async function createWaitlistFixture(itemFields = {}) {
   const fixture = await createLendingFixture(server, itemFields);
+  const events = recordEvents(server, 'waitlistAvailable');
   return {
     ...fixture,
-    events: recordEvents(server, 'waitlistAvailable'),
+    async listEvents() {
+      await waitForIdleQueue(server.runtime);
+      return events;
+    },
     requestEntry: (fields, client = fixture.member) =>
       client.post('/waitlist-entries', fixture.buildInput(fields)),
     listEntries: async (client = fixture.member) =>
@@ -29,7 +34,7 @@ it('publishes an entry once, when its whole period and qty are free, and holds n
   const {
     admin,
     member,
-    events,
+    listEvents,
     createReservation,
     requestAction,
     requestEntry,
@@ -42,18 +47,19 @@ it('publishes an entry once, when its whole period and qty are free, and holds n
   await requestEntry(fields);
   await requestAction(first, 'cancel', admin);
   expect(await listEntries()).toEqual([entry]);
-  expect(events).toEqual([]);
+  expect(await listEvents()).toEqual([]);
 
   await requestAction(second, 'cancel', admin);
+  expect(await listEvents()).toHaveLength(1);
   await requestAction(await createReservation(fields, admin), 'cancel', admin);
-  expect(events).toEqual([
+  expect(await listEvents()).toEqual([
     {borrowerId: member.userId, entry: {...entry, ...fields}},
   ]);
   expect(await listEntries()).toEqual([]);
 });
 
 it('publishes after a confirmed return, a raised stock and a removed blocked range', async () => {
-  const {admin, item, events, createLoan, requestAction, requestEntry} =
+  const {admin, item, listEvents, createLoan, requestAction, requestEntry} =
     await createWaitlistFixture({
       userReturn: false,
       hourly: true,
@@ -71,13 +77,13 @@ it('publishes after a confirmed return, a raised stock and a removed blocked ran
     () => admin.patch(`/items/${item.id}`, {blockedRanges: []}),
   ]) {
     await applyChange();
-    eventCounts.push(events.length);
+    eventCounts.push((await listEvents()).length);
   }
   expect(eventCounts).toEqual([0, 1, 2, 3]);
 });
 
 it('publishes once when two cancellations are concurrent', async () => {
-  const {item, events, createReservation, requestAction, requestEntry} =
+  const {item, listEvents, createReservation, requestAction, requestEntry} =
     await createWaitlistFixture();
   const reservations = [
     await createReservation(buildDays(2)),
@@ -90,7 +96,7 @@ it('publishes once when two cancellations are concurrent', async () => {
     item.id,
     reservations.map(reservation => () => requestAction(reservation, 'cancel')),
   );
-  expect(events).toHaveLength(1);
+  expect(await listEvents()).toHaveLength(1);
 });
 
 it('refuses a free period, a date limit, an outsider and an entry over the limit', async () => {
@@ -115,7 +121,7 @@ it('refuses a free period, a date limit, an outsider and an entry over the limit
 });
 
 it('deletes an entry on request, after its first day, and when its borrower loses access', async () => {
-  const {admin, member, item, events, requestEntry, listEntries} =
+  const {admin, member, item, listEvents, requestEntry, listEntries} =
     await createWaitlistFixture({
       allowNonMembers: true,
       blockedRanges: [buildDays(1, 30)],
@@ -147,5 +153,28 @@ it('deletes an entry on request, after its first day, and when its borrower lose
     await revokeAccess();
     expect(await listEntries(client)).toEqual([]);
   }
-  expect(events).toEqual([]);
+  expect(await listEvents()).toEqual([]);
+});
+
+it.each([
+  ['lengthens the blocked range', {blockedRanges: [buildDays(10, 14)]}],
+  ['unblocks the period and lowers stock', {blockedRanges: [], stock: 1}],
+  ['unblocks the period and lowers maxDays', {blockedRanges: [], maxDays: 1}],
+])('keeps an entry after an edit that %s', async (_, changes) => {
+  const {admin, item, listEvents, requestEntry, listEntries} =
+    await createWaitlistFixture({stock: 2, blockedRanges: [buildDays(10, 12)]});
+  await requestEntry({...buildDays(10, 11), qty: 2});
+  expect((await admin.patch(`/items/${item.id}`, changes)).status).toBe(200);
+  expect(await listEvents()).toEqual([]);
+  expect(await listEntries()).toHaveLength(1);
+});
+
+it('publishes no entry of a removed member whose own reservation held the units', async () => {
+  const {admin, member, listEvents, createReservation, requestEntry} =
+    await createWaitlistFixture();
+  await createReservation(buildDays(3));
+  await requestEntry(buildDays(3, 4));
+  await requestEntry(buildDays(3, 4), admin);
+  await admin.delete(`/memberships/${member.membershipId}`);
+  expect(await listEvents()).toMatchObject([{borrowerId: admin.userId}]);
 });
