@@ -44,7 +44,7 @@ it('asks before a lendcrate://card link replaces an account session', async () =
   const {cardToken} = await group.issueCard('Desk 1');
   const adapters = await renderApp(server, {user: group.admin});
 
-  await adapters.openLink({path: 'card', fragment: cardToken});
+  adapters.openLink({path: 'card', fragment: cardToken});
   await screen.findByText('Switch to this card?');
   expect(await adapters.tokenStore.loadTokens()).toEqual(group.admin.tokens);
 

@@ -21,8 +21,9 @@ function createEmitter<Value>() {
         listeners.delete(listener);
       };
     },
-    emit: (value: Value) =>
-      act(() => listeners.forEach(listener => listener(value))),
+    emit(value: Value) {
+      act(() => listeners.forEach(listener => listener(value)));
+    },
   };
 }
 
@@ -37,7 +38,9 @@ function FakeCodeScanner({onStatusChange, ...props}: CodeScannerProps) {
 /** Shows text to the active fake scanner. */
 export async function scanCode(text: string) {
   const scanner = await screen.findByTestId('code-scanner');
-  await act(async () => scanner.props.onCode(text));
+  act(() => {
+    scanner.props.onCode(text);
+  });
 }
 
 export function createFakeFile(
