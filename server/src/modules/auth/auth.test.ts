@@ -95,8 +95,10 @@ describe('sign-in codes', () => {
       );
       expect(countStatuses(responses)).toEqual({202: 9, 429: 2});
     }
-    await server.setClock('2027-03-01T10:01:00Z');
-    expect((await sendCodeRequest(knownEmail)).status).toBe(202);
+    for (const now of ['2027-03-01T10:01:00Z', '2027-02-01T00:00:00Z']) {
+      await server.setClock(now);
+      expect((await sendCodeRequest(knownEmail)).status).toBe(202);
+    }
   });
 
   it('refuses even the correct code for a day after 20 failures', async () => {

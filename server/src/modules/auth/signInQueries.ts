@@ -7,6 +7,7 @@ export async function lockRecentCodes(
   db: Database,
   email: string,
   since: Date,
+  until: Date,
 ): Promise<SignInCodeRow[]> {
   await db.execute(
     sql`select pg_advisory_xact_lock(hashtextextended(${email}, 0))`,
@@ -14,7 +15,13 @@ export async function lockRecentCodes(
   return db
     .select()
     .from(signInCodes)
-    .where(and(eq(signInCodes.email, email), gt(signInCodes.createdAt, since)))
+    .where(
+      and(
+        eq(signInCodes.email, email),
+        gt(signInCodes.createdAt, since),
+        lte(signInCodes.createdAt, until),
+      ),
+    )
     .orderBy(asc(signInCodes.createdAt));
 }
 

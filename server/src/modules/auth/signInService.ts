@@ -24,6 +24,7 @@ const CODE_LIFETIME_MINUTES = 10;
 const MAX_FAILURES_PER_CODE = 5;
 const MAX_CODES_PER_HOUR = 10;
 const MAX_FAILURES_PER_DAY = 20;
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const SIGNATURE_PURPOSE = 'sign-in code';
 
 function getAgeMs({clock}: ServiceContext, row: SignInCodeRow): number {
@@ -32,6 +33,19 @@ function getAgeMs({clock}: ServiceContext, row: SignInCodeRow): number {
 
 function getRetentionStart({clock}: ServiceContext): Date {
   return new Date(clock.now().getTime() - DAY_MS);
+}
+
+/** Codes from before the clock was set back are left out, or they would exhaust the limits until it catches up. */
+function lockRecentCodes(
+  context: ServiceContext,
+  email: string,
+): Promise<SignInCodeRow[]> {
+  return queries.lockRecentCodes(
+    context.db,
+    email,
+    getRetentionStart(context),
+    new Date(context.clock.now().getTime() + MAX_CLOCK_SKEW_MS),
+  );
 }
 
 /**
@@ -45,11 +59,7 @@ export async function requestSignInCode(
 ): Promise<void> {
   const {db, clock, secrets} = context;
   const {email} = request;
-  const recentCodes = await queries.lockRecentCodes(
-    db,
-    email,
-    getRetentionStart(context),
-  );
+  const recentCodes = await lockRecentCodes(context, email);
   const limitingCode = recentCodes.at(-MAX_CODES_PER_HOUR);
   if (limitingCode && getAgeMs(context, limitingCode) < HOUR_MS) {
     throw createRateLimitError(
@@ -112,11 +122,7 @@ async function redeemCode(
   context: ServiceContext,
   {email, code}: LoginRequest,
 ): Promise<TokenPair | null> {
-  const recentCodes = await queries.lockRecentCodes(
-    context.db,
-    email,
-    getRetentionStart(context),
-  );
+  const recentCodes = await lockRecentCodes(context, email);
   const [oldestCode] = recentCodes;
   const currentCode =
     recentCodes.find(row => row.codeHash) ?? recentCodes.at(-1);

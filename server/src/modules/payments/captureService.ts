@@ -30,7 +30,7 @@ export async function recordCapture(
     if (!(await deleteCheckout(transaction.db, reservationId))) {
       return;
     }
-    const {status, fee, currency, ownerGroupId} = locked.reservation;
+    const {status, endAt, fee, currency, ownerGroupId} = locked.reservation;
     const paymentId = randomUUID();
     const paidAt = context.clock.now();
     await insertPayment(transaction.db, {
@@ -43,6 +43,7 @@ export async function recordCapture(
     });
     if (
       status === 'pending_payment' &&
+      paidAt < endAt &&
       capture.amount === fee &&
       capture.currency === currency
     ) {

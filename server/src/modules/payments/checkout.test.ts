@@ -2,6 +2,7 @@ import {expect, it} from 'vitest';
 import {submitCheckout} from '../../../../dev/paymentPages';
 import {
   buildDays,
+  buildHours,
   formatOutcome,
   getTimestamp,
 } from '../../../../test/support/lending';
@@ -182,6 +183,17 @@ it.each([{amount_total: 399}, {currency: 'usd'}])(
     expect(await getState()).toBe('cancelled, refund succeeded');
   },
 );
+
+it('refunds a payment that arrives after the reserved period has ended', async () => {
+  const {admin, item, createReservation} = await createUnpaidFixture(server);
+  await admin.patch(`/items/${item.id}`, {hourly: true, price: 400});
+  await setTime('09:25:00');
+  const reservation = await createReservation(buildHours(1, '09:00', '09:30'));
+  await setTime('09:33:00');
+  await submitCheckout(reservation.checkoutUrl);
+  await setTime('09:34:00');
+  expect(await getProcessorAmounts(server, reservation)).toEqual(REFUNDED);
+});
 
 it('holds the unit while the processor is down at checkout, then gives concurrent retries one checkout', async () => {
   const {item, createReservation, requestAction, fetchReservation} =

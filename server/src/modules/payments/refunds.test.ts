@@ -1,5 +1,10 @@
 import {expect, it} from 'vitest';
-import {formatOutcome, getTimestamp} from '../../../../test/support/lending';
+import {submitCheckout} from '../../../../dev/paymentPages';
+import {
+  buildDays,
+  formatOutcome,
+  getTimestamp,
+} from '../../../../test/support/lending';
 import {
   createPaidFixture,
   getProcessorAmounts,
@@ -139,6 +144,18 @@ it.each([
     await expectOneRefund(fixture);
   },
 );
+
+it('refunds a reservation whose pickup was refused, in the run that cancels it', async () => {
+  const {reservation, createReservation, requestAction, getState} =
+    await createPaidFixture(server);
+  const earlier = await createReservation(buildDays(1));
+  await submitCheckout(earlier.checkoutUrl);
+  await requestAction(earlier, 'pickup');
+  await server.setClock(getTimestamp(10));
+  await requestAction(reservation, 'pickup');
+  await server.setClock(getTimestamp(12));
+  expect(await getState()).toBe('cancelled, refund succeeded');
+});
 
 it('refunds the reservation of a member who is removed after start', async () => {
   const fixture = await createPaidFixture(server);

@@ -1,5 +1,5 @@
 import type {ReminderKind} from '@lendcrate/domain';
-import {and, asc, eq, inArray, lte, not, sql} from 'drizzle-orm';
+import {and, asc, eq, inArray, lte, ne, not, sql} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
 import {definePreparedQuery} from '../../database/preparedQuery';
 import {items} from '../items/tables';
@@ -67,6 +67,8 @@ export async function claimDueReminders(
     .where(
       and(
         eq(reservations.id, reminders.reservationId),
+        // Its reminder waits for the payment's outcome.
+        ne(reservations.status, 'pending_payment'),
         sql`${reminders.id} = any(array(${dueIds}))`,
       ),
     )

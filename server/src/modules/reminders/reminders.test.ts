@@ -1,4 +1,5 @@
 import {afterAll, beforeAll, expect, it} from 'vitest';
+import {completeOnboarding, submitCheckout} from '../../../../dev/paymentPages';
 import {
   buildDays,
   buildHours,
@@ -112,6 +113,21 @@ it('sends only those that still apply after three days of downtime', async () =>
   await createLoan();
   await createReservation(buildDays(3));
   expect(await listKindsAt(member, 4)).toEqual(['cancelled', 'overdue']);
+});
+
+it('holds a reminder that falls due during checkout until the payment', async () => {
+  const {group, member, createReservation} = await createLendingFixture(
+    server,
+    {hourly: true, price: 200},
+  );
+  await completeOnboarding(group);
+  await listKindsAt(member, 1, '09:55');
+  const {checkoutUrl} = await createReservation(
+    buildHours(1, '11:00', '15:00'),
+  );
+  expect(await listKindsAt(member, 1, '10:01')).toEqual([]);
+  await submitCheckout(checkoutUrl);
+  expect(await listKindsAt(member, 1, '10:02')).toEqual(['paid', 'pickup']);
 });
 
 it('moves reminders with an extension, also one that was already sent', async () => {

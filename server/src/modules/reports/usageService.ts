@@ -42,12 +42,10 @@ export async function getUsageReport(
   return {
     ...itemCounts,
     currentMonth,
-    months: boundaryMonths
-      .slice(0, MONTH_COUNT)
-      .map((month, index) => ({
-        month,
-        loanCount: totals.find(row => row.monthIndex === index)?.loanCount ?? 0,
-      })),
+    months: boundaryMonths.slice(0, MONTH_COUNT).map((month, index) => ({
+      month,
+      loanCount: totals.find(row => row.monthIndex === index)?.loanCount ?? 0,
+    })),
     mostBorrowed,
     neverBorrowed,
     onTimeCount: totals.reduce((sum, row) => sum + row.onTimeCount, 0),
