@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../components/common/ConfirmProvider';
 import {useSession} from '../context/SessionContext';
-import {isCurrentCard, startCardSession} from '../services/cardSession';
+import {
+  fetchCardLabel,
+  isCurrentCard,
+  startCardSession,
+} from '../services/cardSession';
 import {useApiMutation, type ApiMutation} from './useApiMutation';
 
 type CardSignInResult = 'signedIn' | 'alreadySignedIn' | 'declined';
@@ -19,7 +23,9 @@ export function useCardSignIn(): ApiMutation<CardSignInResult, string> {
     const isConfirmed =
       !profile?.userId ||
       (await confirm({
-        title: t('scan.switchToCard.title'),
+        title: t('scan.switchToCard.title', {
+          name: await fetchCardLabel(cardToken),
+        }),
         message: t('scan.switchToCard.message', {name: profile.displayName}),
         confirmLabel: t('scan.switchToCard.confirm'),
       }));

@@ -8,6 +8,7 @@ import {fetchInvitationPreview} from '../services/invitationsApi';
 import {fetchItemByIsbn} from '../services/itemsApi';
 import {hasErrorCode} from '../utils/ApiError';
 import {useApiMutation, type ApiMutation} from './useApiMutation';
+import {useConnectServer} from './useAuth';
 import {useCardSignIn} from './useCardSignIn';
 
 /** Why a code opened nothing, with the values for its message. */
@@ -39,7 +40,8 @@ export function useScanHandler(
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const {profile, serverUrl, setServerUrl} = useSession();
+  const {profile, serverUrl} = useSession();
+  const connection = useConnectServer();
   const cardSignIn = useCardSignIn();
 
   async function openBook(isbn: string): Promise<ScanRefusal | null> {
@@ -98,9 +100,16 @@ export function useScanHandler(
       title: t('scan.useServer.title'),
       message: t('scan.useServer.message', {serverUrl: scannedUrl}),
       confirmLabel: t('scan.useServer.confirm'),
-      onConfirm: () => setServerUrl(scannedUrl),
     });
-    return isConfirmed ? openAppCode(scanned) : null;
+    if (!isConfirmed) {
+      return null;
+    }
+    try {
+      await connection.mutateAsync(scannedUrl);
+    } catch {
+      return {reason: 'serverUnreachable', serverUrl: scannedUrl};
+    }
+    return openAppCode(scanned);
   }
 
   async function handleText(text: string): Promise<ScanRefusal | null> {

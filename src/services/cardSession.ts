@@ -3,6 +3,7 @@ import {
   getRemainingIdleMs,
   type CardActivity,
 } from '@lendcrate/domain';
+import {exchangeCardToken, fetchTokenOwner, revokeTokens} from './authApi';
 import {signInWithCard} from './session';
 import {getSessionState} from './sessionStore';
 import {readStoredValue, writeStoredValue} from './storage';
@@ -18,6 +19,16 @@ let isInCheckout = false;
 export function isCurrentCard(cardToken: string): boolean {
   const {session} = getSessionState();
   return session !== null && cardTokens.get(session.controller) === cardToken;
+}
+
+/** Verifies cardToken in a temporary session, leaving the current one unchanged. */
+export async function fetchCardLabel(cardToken: string): Promise<string> {
+  const tokens = await exchangeCardToken(cardToken);
+  try {
+    return (await fetchTokenOwner(tokens)).displayName;
+  } finally {
+    await revokeTokens(tokens);
+  }
 }
 
 export async function startCardSession(cardToken: string): Promise<void> {

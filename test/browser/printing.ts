@@ -1,20 +1,23 @@
-import {readFile} from 'node:fs/promises';
-
-/** Presses Create PDF and returns the bytes that the browser opened or, without a PDF viewer, saved. */
+/** Presses Create PDF, waits until the browser has opened or saved the document, and returns its bytes. */
 export async function createPdf(page) {
+  let pdfBytes;
+  await page.route(
+    /-sheets$/,
+    async route => {
+      const response = await route.fetch();
+      pdfBytes = await response.body();
+      await route.fulfill({response});
+    },
+    {times: 1},
+  );
   const hasViewer = await page.evaluate(() => navigator.pdfViewerEnabled);
   const [target] = await Promise.all([
     page.waitForEvent(hasViewer ? 'popup' : 'download'),
     page.getByRole('button', {name: 'Create PDF'}).click(),
   ]);
-  if (!hasViewer) {
-    return readFile(await target.path());
+  if (hasViewer) {
+    await target.waitForURL(/^blob:/, {waitUntil: 'commit'});
+    await target.close();
   }
-  await target.waitForURL(/^blob:/, {waitUntil: 'commit'});
-  const bytes = await page.evaluate(
-    async url => [...new Uint8Array(await (await fetch(url)).arrayBuffer())],
-    target.url(),
-  );
-  await target.close();
-  return Buffer.from(bytes);
+  return pdfBytes;
 }

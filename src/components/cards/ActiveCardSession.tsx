@@ -1,5 +1,5 @@
 import {useMemo, type PropsWithChildren, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -10,9 +10,7 @@ import {layoutStyles} from '../../theme';
 import {CardSessionBar} from './CardSessionBar';
 import {IdleWarning} from './IdleWarning';
 
-export function ActiveCardSession({
-  children,
-}: PropsWithChildren): ReactElement | null {
+export function ActiveCardSession({children}: PropsWithChildren): ReactElement {
   const {ActivityMonitor} = usePlatform();
   const {isChecked, warningSeconds, recordActivity, dismissWarning} =
     useCardIdleTimeout();
@@ -20,12 +18,10 @@ export function ActiveCardSession({
   // CardSessionBar occupies the bottom inset.
   const contentInsets = useMemo(() => ({...insets, bottom: 0}), [insets]);
 
-  if (!isChecked) {
-    return null;
-  }
+  // Hidden rather than unmounted: a navigator that mounts after its container loses its initial redirect.
   return (
     <ActivityMonitor onActivity={recordActivity}>
-      <View style={layoutStyles.fill}>
+      <View style={[layoutStyles.fill, !isChecked && styles.hidden]}>
         <SafeAreaInsetsContext value={contentInsets}>
           {children}
         </SafeAreaInsetsContext>
@@ -36,7 +32,9 @@ export function ActiveCardSession({
           />
         )}
       </View>
-      <CardSessionBar />
+      {isChecked && <CardSessionBar />}
     </ActivityMonitor>
   );
 }
+
+const styles = StyleSheet.create({hidden: {opacity: 0, pointerEvents: 'none'}});

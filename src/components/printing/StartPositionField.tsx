@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {createThemedStyles, layoutStyles, spacing} from '../../theme';
 import {Stepper} from '../common/Stepper';
+import {Text} from '../common/Text';
 
 interface StartPositionFieldProps {
   grid: SheetGrid;
@@ -20,34 +21,39 @@ export function StartPositionField({
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.field}>
-      <View aria-hidden style={styles.sheet}>
-        {Array.from({length: grid.rowCount}, (_row, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
-            {Array.from({length: grid.columnCount}, (_column, columnIndex) => (
-              <View
-                key={columnIndex}
-                style={[
-                  styles.cell,
-                  rowIndex * grid.columnCount + columnIndex + 1 >= value &&
-                    styles.printedCell,
-                ]}
-              />
-            ))}
-          </View>
-        ))}
+    <>
+      <Stepper
+        label={t('cards.print.startPosition')}
+        min={1}
+        max={countCells(grid)}
+        value={value}
+        onChange={onChange}
+      />
+      <View style={styles.field}>
+        <View aria-hidden style={styles.sheet}>
+          {Array.from({length: grid.rowCount}, (_row, rowIndex) => (
+            <View key={rowIndex} style={styles.row}>
+              {Array.from(
+                {length: grid.columnCount},
+                (_column, columnIndex) => (
+                  <View
+                    key={columnIndex}
+                    style={[
+                      styles.cell,
+                      rowIndex * grid.columnCount + columnIndex + 1 >= value &&
+                        styles.printedCell,
+                    ]}
+                  />
+                ),
+              )}
+            </View>
+          ))}
+        </View>
+        <Text variant="caption" style={layoutStyles.fill}>
+          {t('cards.print.startPositionHint')}
+        </Text>
       </View>
-      <View style={layoutStyles.fill}>
-        <Stepper
-          label={t('cards.print.startPosition')}
-          hint={t('cards.print.startPositionHint')}
-          min={1}
-          max={countCells(grid)}
-          value={value}
-          onChange={onChange}
-        />
-      </View>
-    </View>
+    </>
   );
 }
 

@@ -133,7 +133,7 @@ const useStyles = createThemedStyles(colors => ({
   viewfinder: {
     borderWidth: 3,
     borderRadius: radii.chip,
-    borderColor: colors.white,
+    borderColor: colors.primaryFill,
   },
   squareShape: {height: '64%', aspectRatio: 1},
   barcodeShape: {height: '52%', aspectRatio: 1.8},

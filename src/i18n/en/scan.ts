@@ -57,12 +57,14 @@ export const scan = {
     unknownToken: 'No card or invitation has this code. It may have expired.',
     serverRequired:
       'This phone has no server address yet. Scan the QR code itself, or go back and enter the address.',
+    serverUnreachable:
+      'No Lendcrate server answered at {{serverUrl}}. Check your connection and scan again.',
     otherServer:
       'This card is for {{serverUrl}}, and this device uses a different server.',
   },
   addBook: 'Add this book',
   switchToCard: {
-    title: 'Switch to this card?',
+    title: 'Switch to the card for {{name}}?',
     message:
       'You’re signed in as {{name}}. Using the card signs you out on this device.',
     confirm: 'Switch to card',
