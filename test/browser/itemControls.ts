@@ -1,9 +1,5 @@
 import {expect} from './fixtures';
 
-export function getButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true});
-}
-
 export function getTextbox(scope, name) {
   return scope.getByRole('textbox', {name, exact: true});
 }
@@ -22,10 +18,4 @@ export function expectItemNames(page, expectedNames) {
 export async function openItem(page, name) {
   await getItemRows(page).filter({hasText: name}).click();
   await expect(page.getByRole('heading', {name})).toBeVisible();
-}
-
-/** Opens the control named `label: …` and chooses optionName. */
-export async function chooseOption(page, label, optionName) {
-  await page.getByRole('button', {name: `${label}: `}).click();
-  await page.getByRole('radio', {name: optionName, exact: true}).click();
 }

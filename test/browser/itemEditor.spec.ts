@@ -3,13 +3,12 @@ import {buildDays, createLendingFixture} from '../support/lending';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {buildImageFile, pickImages} from './images';
 import {
-  chooseOption,
   expectItemNames,
-  getButton,
   getItemRows,
   getTextbox,
   openItem,
 } from './itemControls';
+import {getButton, selectDays, selectOption} from './loanSteps';
 
 test('acceptance check 5: a typed ISBN fills the title, or is kept while the title is typed', async ({
   page,
@@ -100,8 +99,7 @@ test('creates an item with every setting', async ({page, server}) => {
   await page.getByRole('radio', {name: 'Admin'}).click();
   await page.getByRole('checkbox', {name: 'Choir'}).click();
   await getButton(page, 'Block dates').click();
-  await page.getByRole('button', {name: /10 March/}).click();
-  await page.getByRole('button', {name: /12 March/}).click();
+  await selectDays(page, 10, 12);
   await getButton(page, 'Add').click();
   await expectNoAxeViolations(page);
 
@@ -128,7 +126,7 @@ test('creates an item with every setting', async ({page, server}) => {
     blockedRanges: [buildDays(10, 12)],
   });
   await expectItemNames(page, ['Projector', 'Tripod']);
-  await chooseOption(page, 'Folder', 'Screening');
+  await selectOption(page, 'Folder', 'Screening');
   await expectItemNames(page, ['Projector']);
   await openItem(page, 'Projector');
   await expect(getButton(page, 'View photo').locator('img')).toHaveJSProperty(
@@ -143,21 +141,28 @@ test('confirms conflicts and discarding, and keeps a concurrent change to anothe
 }) => {
   const {admin, group, item, createReservation} = await createLendingFixture(
     server,
-    {stock: 2},
+    {stock: 2, blockedRanges: [buildDays(20), buildDays(25)]},
   );
   await createReservation({...buildDays(10), qty: 2});
   await openAs(page, admin, `items/${item.id}?groupId=${group.id}`);
   await getButton(page, 'Edit').click();
   await getTextbox(page, 'Stock').fill('1');
+  await page.getByRole('button', {name: /Unblock.* 25 /}).click();
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Keep editing').click();
   await admin.patch(`/items/${item.id}`, {name: 'Tall tripod'});
 
   await getButton(page, 'Save').click();
   await expect(page.getByRole('dialog')).toContainText('Mina');
+  await getButton(page.getByRole('dialog'), 'Cancel').click();
+  await expect(getTextbox(page, 'Name')).toHaveValue('Tall tripod');
+  await getButton(page, 'Save').click();
   await getButton(page, 'Save anyway').click();
   await expect(page.getByRole('heading', {name: 'Tall tripod'})).toBeVisible();
-  expect((await admin.get(`/items/${item.id}`)).body.stock).toBe(1);
+  expect((await admin.get(`/items/${item.id}`)).body).toMatchObject({
+    stock: 1,
+    blockedRanges: [buildDays(20)],
+  });
 });
 
 test('archives an item after its reservation is cancelled, and restores it', async ({
@@ -198,7 +203,7 @@ test("a target group's admin sets the folder of a shared item and unshares it", 
   await openAs(page, target.admin, `groups/${target.id}`);
   await openItem(page, 'Tripod');
   await expect(getButton(page, 'Edit')).toHaveCount(0);
-  await chooseOption(page, 'Folder', 'Borrowed');
+  await selectOption(page, 'Folder', 'Borrowed');
   await expect(getButton(page, 'Folder: Borrowed')).toBeVisible();
   expect(await listItemNames(target, {folderId: folder.id})).toEqual([
     'Tripod',

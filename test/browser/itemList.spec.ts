@@ -2,13 +2,12 @@ import {createFolder, createItemBatch} from '../support/items';
 import {createLendingFixture} from '../support/lending';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {
-  chooseOption,
   expectItemNames,
-  getButton,
   getItemRows,
   getTextbox,
   openItem,
 } from './itemControls';
+import {getButton, selectOption} from './loanSteps';
 
 test('acceptance check 10: "Available now" hides an item that is on loan', async ({
   page,
@@ -54,9 +53,9 @@ test('searches, filters and sorts, with separate filters for each tab', async ({
   await expectItemNames(page, ['カメラ', 'Zoom lens', 'Emma']);
   await expectNoAxeViolations(page);
 
-  await chooseOption(page, 'Sort by', 'Name');
+  await selectOption(page, 'Sort by', 'Name');
   await expectItemNames(page, ['Emma', 'Zoom lens', 'カメラ']);
-  await chooseOption(page, 'Folder', 'Cameras');
+  await selectOption(page, 'Folder', /^Cameras$/);
   await expectItemNames(page, ['Zoom lens', 'カメラ']);
   await getTextbox(page, 'Search items').pressSequentially('ｶﾒﾗ');
   await expectItemNames(page, ['カメラ']);
@@ -122,7 +121,7 @@ test('a like makes an item a favourite and the most popular', async ({
   const {group, member} = await createLendingFixture(server);
   await group.createItem({name: 'Lamp'});
   await openAs(page, member, `groups/${group.id}`);
-  await chooseOption(page, 'Sort by', 'Most popular');
+  await selectOption(page, 'Sort by', 'Most popular');
   await openItem(page, 'Tripod');
   await expect(getButton(page, 'Edit')).toHaveCount(0);
   await getButton(page, 'Like: 0 likes').click();
@@ -156,7 +155,7 @@ test('creates, nests, renames and deletes folders from Group settings', async ({
   ).toBeVisible();
   await saveFolder('Cameras');
   await getButton(page, 'New folder').click();
-  await chooseOption(page, 'Inside', 'Cameras');
+  await selectOption(page, 'Inside', 'Cameras');
   await saveFolder('Lenses');
   await getButton(page, 'Edit Cameras').click();
   await saveFolder('Video');

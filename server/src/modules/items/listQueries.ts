@@ -12,12 +12,7 @@ import {
   MAX_PAIRED_HASHTAG_COUNT,
   UNPAIRED_HASHTAGS_TOKEN,
 } from './searchKeys';
-import {
-  buildCursorSql,
-  buildOrderSql,
-  listSortColumns,
-  sortOrders,
-} from './sortOrders';
+import {buildCursorSql, buildOrderSql, listSortColumns} from './sortOrders';
 import {summaryColumns, type ItemSummaryRow} from './summaries';
 import {itemGroups, items} from './tables';
 
