@@ -13,7 +13,7 @@ export function getReservationAccess(context, {borrowerId, groupId}) {
   const role = findMembership(context, groupId)?.role;
   return {
     isOwn: borrowerId === context.caller.actorId,
-    isFormerMember: !role,
+    isAccessRevoked: !role,
     isManager: hasPermission(role, 'manageLoans'),
     canEditItem: hasPermission(role, 'manageItems'),
   };
