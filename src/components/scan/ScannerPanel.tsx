@@ -1,6 +1,6 @@
 import {parseScannedCode} from '@lendcrate/domain';
 import {useIsFocused} from '@react-navigation/native';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {CodeKind, ScannerStatus} from '../../platform/types';
 import {layoutStyles, useIsWideLayout} from '../../theme';
@@ -28,6 +28,13 @@ export function ScannerPanel({
   const [attemptCount, setAttemptCount] = useState(0);
   const [deduplicator] = useState(() => new ScanDeduplicator());
   const hasFailed = status.state === 'denied' || status.state === 'unavailable';
+  const isScanning = isFocused && status.state === 'ready';
+
+  useEffect(() => {
+    if (isScanning) {
+      deduplicator.recordCameraStart(Date.now());
+    }
+  }, [deduplicator, isScanning]);
 
   function handleDetection(text: string): void {
     if (
@@ -36,13 +43,6 @@ export function ScannerPanel({
     ) {
       onCode(text);
     }
-  }
-
-  function handleStatusChange(nextStatus: ScannerStatus): void {
-    if (nextStatus.state === 'ready') {
-      deduplicator.recordCameraStart(Date.now());
-    }
-    setStatus(nextStatus);
   }
 
   function restartCamera(): void {
@@ -59,7 +59,7 @@ export function ScannerPanel({
         isActive={isFocused}
         isHidden={hasFailed}
         onCode={handleDetection}
-        onStatusChange={handleStatusChange}
+        onStatusChange={setStatus}
       />
       {hasFailed && (
         <CameraFallback
