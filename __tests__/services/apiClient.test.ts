@@ -14,7 +14,9 @@ const handlePost = jest.fn();
 const failWith = code => () => {
   throw new DomainError(code, `test failure with code ${code}`);
 };
-const dropConnection = ({response}) => void response.socket.destroy();
+const dropConnection = ({response}) => {
+  response.socket.destroy();
+};
 
 const server = setUpServer({
   'GET /me': () => ({userId: 'ada', actorId: 'ada', displayName: 'Ada'}),

@@ -30,7 +30,7 @@ function convertAxiosError(
   );
 }
 
-/** For responses without a JSON body: binary downloads and a proxy's error pages. */
+/** For responses without a JSON body, such as a proxy's error pages. */
 const codesByStatus: Record<number, ErrorBody['code']> = {
   401: 'unauthenticated',
   403: 'forbidden',
@@ -48,6 +48,15 @@ export const httpClient = axios.create({
   paramsSerializer: {indexes: null},
 });
 
-httpClient.interceptors.response.use(undefined, (error: unknown) => {
-  throw axios.isAxiosError(error) ? convertAxiosError(error) : error;
+httpClient.interceptors.response.use(undefined, async (error: unknown) => {
+  if (!axios.isAxiosError(error)) {
+    throw error;
+  }
+  if (error.response?.data instanceof Blob) {
+    // responseType 'blob' also applies to an error body, which need not be JSON.
+    error.response.data = await new Response(error.response.data)
+      .json()
+      .catch(() => undefined);
+  }
+  throw convertAxiosError(error);
 });

@@ -1,6 +1,5 @@
 import type {Plugin} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
-import {colorsByMode} from '../../src/theme/tokens.ts';
 
 /** Emits the web app manifest and a service worker that caches the build's files and no API response. */
 export function buildInstallableApp(): Plugin[] {
@@ -14,8 +13,8 @@ export function buildInstallableApp(): Plugin[] {
       description:
         'Equipment and book lending for workplaces, clubs and classrooms',
       display: 'standalone',
-      theme_color: colorsByMode.light.primaryFill,
-      background_color: colorsByMode.light.page,
+      theme_color: '#1976d2',
+      background_color: '#f5f5f5',
       icons: [
         {src: 'icon-192.png', sizes: '192x192', type: 'image/png'},
         {src: 'icon-512.png', sizes: '512x512', type: 'image/png'},

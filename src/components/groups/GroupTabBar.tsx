@@ -47,6 +47,12 @@ export function GroupTabBar({
     }
   }, [focusedGroupId, navigation, selectedGroupId]);
 
+  function handleTabPress(groupId: string): void {
+    // Saves the second render that the effect above would cause.
+    navigation.dispatch(TabActions.jumpTo(groupId));
+    onSelect(groupId);
+  }
+
   function centerSelectedTab(): void {
     if (tabWidth) {
       scrollRef.current?.scrollTo({
@@ -68,7 +74,7 @@ export function GroupTabBar({
           isSelected={group.id === selectedGroupId}
           isSideBar={isSideBar}
           width={tabWidth}
-          onPress={() => onSelect(group.id)}
+          onPress={() => handleTabPress(group.id)}
         />
       ))}
     </View>

@@ -38,12 +38,17 @@ export default function HomeScreen({
     }
   }, [isFetching, navigation, requestedGroupId, selectedGroupId]);
 
+  function handleSelect(groupId: string): void {
+    setActiveGroupId(groupId);
+    navigation.setParams({groupId});
+  }
+
   if (groups && selectedGroupId) {
     return (
       <GroupTabs
         groups={groups}
         selectedGroupId={selectedGroupId}
-        onSelect={groupId => navigation.setParams({groupId})}
+        onSelect={handleSelect}
       />
     );
   }
