@@ -62,9 +62,8 @@ export const notificationEventHandlers: EventHandlers = {
       {...buildParticipantRequest('message', reservation), messageId},
     ]);
   },
-  // The borrower is told also when their own action freed the units.
   waitlistAvailable: (context, {borrowerId, entry}) =>
-    sendNotifications({...context, actorId: null}, [
+    sendNotifications(context, [
       {kind: 'waitlist', recipientId: borrowerId, waitlistEntry: entry},
     ]),
   refundChanged: (context, {status, reservation}) =>
