@@ -43,7 +43,8 @@ export function parseCreateRow(
   row: SheetRow,
   currency: string,
 ): PlannedCreate | RowError {
-  const values: ItemValues = {...DEFAULT_ITEM_SETTINGS, name: '', folder: null};
+  // The spread comes last: on Node 20, a key added after one gives every object its own hidden class.
+  const values: ItemValues = {name: '', folder: null, ...DEFAULT_ITEM_SETTINGS};
   for (const field of ITEM_VALUE_FIELDS) {
     const text = getCell(table, row, field);
     if (!text) {

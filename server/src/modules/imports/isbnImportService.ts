@@ -8,7 +8,7 @@ import type {ServiceContext} from '../../core/context';
 import {findBooks} from '../books/service';
 import {loadOwnedItems} from './ownedItemService';
 import {applyPlan, loadImportGroup, type ImportTarget} from './planService';
-import {selectOwnedItemsByIsbn13} from './queries';
+import {selectItemIdsByIsbn13} from './queries';
 
 export async function importIsbns(
   context: ServiceContext,
@@ -17,9 +17,12 @@ export async function importIsbns(
 ): Promise<IsbnImportResult> {
   const group = await loadImportGroup(context, target);
   const isbns = input.entries.map(({isbn}) => isbn);
-  const ownedItems = await loadOwnedItems(context, target, () =>
-    selectOwnedItemsByIsbn13(context.db, group.id, isbns.map(convertToIsbn13)),
+  const ids = await selectItemIdsByIsbn13(
+    context.db,
+    group.id,
+    isbns.map(convertToIsbn13),
   );
+  const ownedItems = await loadOwnedItems(context, target, ids);
   const {creates, updates, ...outcome} = planIsbnImport(input, {
     // Of several items with one ISBN, the newest gets the copies.
     itemsByIsbn13: new Map(

@@ -19,7 +19,7 @@ import {buildSortName} from '../items/searchKeys';
 import {findReservationConflicts} from '../reservations/conflictService';
 import {loadOwnedItems} from './ownedItemService';
 import {applyPlan, loadImportGroup, type ImportTarget} from './planService';
-import {selectListedKeys, selectOwnedItemsById} from './queries';
+import {selectListedKeys} from './queries';
 
 /** Returns those of creates that match an item in the group's list by ISBN-13 or normalised name. */
 async function findDuplicates(
@@ -103,10 +103,7 @@ export async function importItems(
   {skipDuplicates, confirmConflicts}: ItemImportOptions,
 ): Promise<ItemImportResult> {
   const group = await loadImportGroup(context, target);
-  const ids = listRowIds(table);
-  const ownedItems = await loadOwnedItems(context, target, () =>
-    selectOwnedItemsById(context.db, group.id, ids),
-  );
+  const ownedItems = await loadOwnedItems(context, target, listRowIds(table));
   const plan = planItemImport(table, {
     currency: group.currency,
     itemsById: new Map(ownedItems.map(item => [item.id, item])),

@@ -1,8 +1,12 @@
 import type {ExportedItem} from '@lendcrate/domain';
 import type {ServiceContext} from '../../core/context';
 import {listFolders} from '../folders/service';
-import {lockItems} from '../items/access';
-import type {OwnedItemRow} from './queries';
+import type {ImportTarget} from './planService';
+import {
+  lockOwnedItems,
+  selectOwnedItemsById,
+  type OwnedItemRow,
+} from './queries';
 
 export type OwnedItem = OwnedItemRow & ExportedItem;
 
@@ -14,26 +18,21 @@ export async function loadFolderPathResolver(
   const pathsById = new Map<string | null, string>(
     (await listFolders(context, groupId)).map(({id, path}) => [id, path]),
   );
-  return row => ({...row, folder: pathsById.get(row.folderId) ?? null});
+  return row => ({folder: pathsById.get(row.folderId) ?? null, ...row});
 }
 
-/**
- * Loads the items that an import may update. Unless dryRun is set, it locks them and reads
- * them again. Selecting first keeps an id from another group from being locked.
- */
+/** Loads those of ids that the group owns and has not archived. Unless dryRun is set, it locks them first. */
 export async function loadOwnedItems(
   context: ServiceContext,
-  {groupId, dryRun}: {groupId: string; dryRun: boolean},
-  selectRows: () => Promise<OwnedItemRow[]>,
+  {groupId, dryRun}: ImportTarget,
+  ids: string[],
 ): Promise<OwnedItem[]> {
-  let rows = await selectRows();
-  if (rows.length === 0) {
+  if (ids.length === 0) {
     return [];
   }
   if (!dryRun) {
-    const lockedIds = new Set(rows.map(({id}) => id));
-    await lockItems(context, [...lockedIds]);
-    rows = (await selectRows()).filter(({id}) => lockedIds.has(id));
+    await lockOwnedItems(context.db, groupId, ids);
   }
+  const rows = await selectOwnedItemsById(context.db, groupId, ids);
   return rows.map(await loadFolderPathResolver(context, groupId));
 }

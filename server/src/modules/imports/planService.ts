@@ -45,9 +45,9 @@ export async function applyPlan(
     folder,
     ...settings
   }: Values) => ({
-    ...settings,
     // null clears the folder, and undefined keeps it.
     folderId: folder && folderIdsByPath.get(folder),
+    ...settings,
   });
 
   if (updates.length > 0) {

@@ -14,9 +14,9 @@ const MAX_ENTRY_COUNT = 25_000;
 /** Longer than any match of the patterns, so that none is lost between chunks. */
 const CHUNK_OVERLAP_LENGTH = 200;
 const ERROR_CELL_PATTERN = / t="e"/;
-/** A value in a column from AAA on or in a row from 1,000,000 on. The reader would pad every row up to it. */
+/** A value at or beyond AAA1, AA100000 or A1000000. The reader would pad every row up to it. */
 const DISTANT_CELL_PATTERN =
-  /<c r="([A-Z]{3}\d{1,7}|[A-Z]{1,2}\d{7})"[^<>/]{0,80}><(v|is|f)\b/;
+  /<c r="([A-Z]{3}\d{1,7}|[A-Z]{2}\d{6,7}|[A-Z]\d{7})"[^<>/]{0,80}><(v|is|f)\b/;
 
 async function inspectEntries(bytes: Buffer): Promise<ZipInspection> {
   const zipFile = await yauzl.fromBufferPromise(bytes);
