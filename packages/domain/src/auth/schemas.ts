@@ -37,7 +37,12 @@ export const loginSchema = z.object({
 });
 export type LoginRequest = z.output<typeof loginSchema>;
 
-export const refreshSchema = z.object({refreshToken: createTextSchema(1, 200)});
+export const refreshSchema = z.object({
+  refreshToken: createTextSchema(1, 200),
+  /** A random secret of the client. With it, a refresh whose response was lost can be repeated until the next rotation. */
+  retryKey: createTextSchema(32, 200).optional(),
+});
+export type RefreshRequest = z.output<typeof refreshSchema>;
 
 export const tokenPairSchema = z.object({
   accessToken: z.string(),

@@ -10,8 +10,8 @@ const createEmail = () => `${randomUUID()}@lendcrate.test`;
 const sendLogin = (email, code) =>
   server.anonymous.post('/auth/login', {email, code});
 const sendCodeRequest = email => server.anonymous.post('/auth/code', {email});
-const sendRefresh = ({refreshToken}) =>
-  server.anonymous.post('/auth/refresh', {refreshToken});
+const sendRefresh = ({refreshToken}, retryKey = undefined) =>
+  server.anonymous.post('/auth/refresh', {refreshToken, retryKey});
 const getProfile = ({accessToken}) =>
   createApiClient(server.url, accessToken).get('/me');
 const getWrongCode = code => (code === '000000' ? '000001' : '000000');
@@ -158,6 +158,17 @@ describe('sessions', () => {
     await server.setClock('2027-03-01T09:06:20Z');
     expect((await sendRefresh(tokens)).status).toBe(401);
     expect((await sendRefresh(rotatedTokens)).status).toBe(200);
+  });
+
+  it('repeats a refresh whose response was lost only with its retryKey, and only until the next rotation', async () => {
+    const tokens = await completeSignUp();
+    const retryKey = randomUUID();
+    await sendRefresh(tokens, retryKey);
+    await server.setClock('2027-03-02T09:00:00Z');
+    expect((await sendRefresh(tokens, randomUUID())).status).toBe(401);
+    const {body: rotatedTokens} = await sendRefresh(tokens, retryKey);
+    expect((await sendRefresh(rotatedTokens, retryKey)).status).toBe(200);
+    expect((await sendRefresh(tokens, retryKey)).status).toBe(401);
   });
 
   it('does not accept one kind of token as the other', async () => {

@@ -48,7 +48,7 @@ export const authRoutes: Route[] = [
     permission: 'public',
     body: refreshSchema,
     response: tokenPairSchema,
-    handle: ({context, body}) => refreshSession(context, body.refreshToken),
+    handle: ({context, body}) => refreshSession(context, body),
   }),
   defineRoute({
     method: 'post',

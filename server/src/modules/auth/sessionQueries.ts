@@ -1,4 +1,4 @@
-import {and, eq, gt, inArray, lt, sql} from 'drizzle-orm';
+import {and, eq, gt, inArray, lt, ne, sql} from 'drizzle-orm';
 import type {CallerMembership} from '../../core/caller';
 import type {Database} from '../../database/connection';
 import {definePreparedQuery} from '../../database/preparedQuery';
@@ -49,7 +49,7 @@ export async function upsertSession(
 /** The lock keeps a concurrent sign-out from being undone by the refresh. */
 export async function lockRefreshableSession(
   db: Database,
-  tokenHash: string,
+  tokenHashes: string[],
   now: Date,
 ): Promise<SessionRow | undefined> {
   const sessionIds = db
@@ -57,8 +57,8 @@ export async function lockRefreshableSession(
     .from(sessionTokens)
     .where(
       and(
-        eq(sessionTokens.tokenHash, tokenHash),
-        eq(sessionTokens.kind, 'refresh'),
+        inArray(sessionTokens.tokenHash, tokenHashes),
+        ne(sessionTokens.kind, 'access'),
         gt(sessionTokens.expiresAt, now),
       ),
     );
@@ -84,6 +84,26 @@ export async function shortenTokenExpiry(
         gt(sessionTokens.expiresAt, expiresAt),
       ),
     );
+}
+
+export async function replaceRetryToken(
+  db: Database,
+  {id: sessionId, expiresAt}: SessionRow,
+  tokenHash: string | undefined,
+): Promise<void> {
+  await db
+    .delete(sessionTokens)
+    .where(
+      and(
+        eq(sessionTokens.sessionId, sessionId),
+        eq(sessionTokens.kind, 'retry'),
+      ),
+    );
+  if (tokenHash) {
+    await db
+      .insert(sessionTokens)
+      .values({tokenHash, sessionId, kind: 'retry', expiresAt});
+  }
 }
 
 export async function deleteSessionByToken(

@@ -5,6 +5,7 @@ import {
   DomainError,
   HOUR_MS,
   MINUTE_MS,
+  type RefreshRequest,
   type TokenPair,
 } from '@lendcrate/domain';
 import type {Caller} from '../../core/caller';
@@ -57,13 +58,14 @@ export function createSession(
 
 export async function refreshSession(
   context: ServiceContext,
-  refreshToken: string,
+  {refreshToken, retryKey}: RefreshRequest,
 ): Promise<TokenPair> {
   const now = context.clock.now();
   const tokenHash = hashToken(refreshToken);
+  const retryHash = retryKey && hashToken(`${refreshToken} ${retryKey}`);
   const session = await queries.lockRefreshableSession(
     context.db,
-    tokenHash,
+    retryHash ? [tokenHash, retryHash] : [tokenHash],
     now,
   );
   if (!session) {
@@ -77,6 +79,7 @@ export async function refreshSession(
     tokenHash,
     new Date(now.getTime() + ROTATION_OVERLAP_MS),
   );
+  await queries.replaceRetryToken(context.db, session, retryHash);
   return issueTokens(context, session);
 }
 

@@ -57,7 +57,8 @@ export const sessionTokens = pgTable(
     sessionId: uuid()
       .notNull()
       .references(() => sessions.id, {onDelete: 'cascade'}),
-    kind: text({enum: ['access', 'refresh']}).notNull(),
+    /** A `retry` token is the last rotated refresh token combined with its request's retryKey. */
+    kind: text({enum: ['access', 'refresh', 'retry']}).notNull(),
     expiresAt: createInstantColumn().notNull(),
   },
   table => [
