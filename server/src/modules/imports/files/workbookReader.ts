@@ -42,7 +42,7 @@ async function runWorker(
       maxTextLength: IMPORT_LIMITS.inflatedBytes,
     },
   });
-  const timer = setTimeout(() => void worker.terminate(), WORKER_TIMEOUT_MS);
+  const timer = setTimeout(() => worker.terminate(), WORKER_TIMEOUT_MS);
   try {
     return await new Promise((resolve, reject) => {
       worker.once('message', resolve);
