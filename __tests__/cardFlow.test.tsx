@@ -45,7 +45,7 @@ it('asks before a lendcrate://card link replaces an account session', async () =
   const adapters = await renderApp(server, {user: group.admin});
 
   adapters.openLink({path: 'card', fragment: cardToken});
-  await screen.findByText('Switch to this card?');
+  await screen.findByText('Switch to the card for Desk 1?');
   expect(await adapters.tokenStore.loadTokens()).toEqual(group.admin.tokens);
 
   await pressControl('Switch to card');

@@ -79,11 +79,11 @@ test('an unreadable cache is discarded', async () => {
   await group.createItem();
   await AsyncStorage.setItem(CACHE_KEY, '{"clientState":');
   // The persister reports the discarded cache outside production.
-  const consoleSpies = ['error', 'warn'].map(method =>
-    jest.spyOn(console, method).mockImplementation(),
+  const consoleSpies = [console.error, console.warn].map(spy =>
+    jest.mocked(spy).mockImplementationOnce(() => {}),
   );
 
   await renderApp(server, {user: group.admin});
-  consoleSpies.forEach(spy => spy.mockRestore());
+  consoleSpies.forEach(spy => spy.mockClear());
   expect(await screen.findByText('Tripod')).toBeOnTheScreen();
 });

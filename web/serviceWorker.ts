@@ -3,17 +3,19 @@ import {navigationRef} from '../src/navigation/navigationRef';
 
 /** A shared device can stay on one page load for weeks. */
 const UPDATE_CHECK_INTERVAL_MS = 60 * 60_000;
+const RELOAD_POLL_INTERVAL_MS = 1000;
 
 /** Waits until Home is the only screen, so that the reload discards no form. */
 function scheduleReload(): void {
-  function reloadOnHome(): void {
+  // Polls, because the navigation container and its listeners are replaced with every session.
+  const intervalId = setInterval(() => {
     const stack = navigationRef.getRootState()?.routes;
     if (stack?.length === 1 && stack[0]?.name === 'Home') {
+      // A second reload would cancel a slow first one.
+      clearInterval(intervalId);
       location.reload();
     }
-  }
-  // Polls, because the navigation container and its listeners are replaced with every session.
-  setInterval(reloadOnHome, 1000);
+  }, RELOAD_POLL_INTERVAL_MS);
 }
 
 export function registerServiceWorker(): void {

@@ -55,11 +55,19 @@ it('starts the registered component and passes lendcrate links to Linking', () =
   expect(appDelegate).toContain('RCTLinkingManager.application(app, open: url');
 });
 
-it('allows cleartext traffic to the local network only', () => {
+it('allows cleartext traffic to the local network in Debug only', () => {
   expect(infoPlist.NSAppTransportSecurity).toEqual({
     NSAllowsArbitraryLoads: false,
-    NSAllowsLocalNetworking: true,
+    NSAllowsLocalNetworking: false,
   });
+  const scripts = xcodeProject
+    .match(/(?<=shellScript = )".*NSAppTransportSecurity.*"/g)
+    .map(quotedScript => JSON.parse(quotedScript));
+  expect(scripts).toEqual([
+    expect.stringMatching(
+      /^if \[ "\$CONFIGURATION" = Debug \]; then\n.*NSAllowsLocalNetworking -bool YES.*\nfi\n$/,
+    ),
+  ]);
 });
 
 it('targets the iOS version that the barcode scanner requires', () => {

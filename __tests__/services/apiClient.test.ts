@@ -1,6 +1,7 @@
 import {DomainError} from '@lendcrate/domain';
 import {waitFor} from '@testing-library/react-native';
 import {apiClient} from '../../src/services/apiClient';
+import {requestHealth} from '../../src/services/connectivity';
 import {restoreSession, signOut} from '../../src/services/session';
 import {getSessionState} from '../../src/services/sessionStore';
 import {createFakeAdapters} from '../support/fakeAdapters';
@@ -18,7 +19,14 @@ const dropConnection = ({response}) => {
   response.socket.destroy();
 };
 
+const sendProxyPage =
+  status =>
+  ({response}) => {
+    response.status(status).type('html').write('<h1>Proxy</h1>');
+  };
+
 const server = setUpServer({
+  'GET /portal/health': sendProxyPage(200),
   'GET /me': () => ({userId: 'ada', actorId: 'ada', displayName: 'Ada'}),
   'POST /auth/refresh': handleRefresh,
   'POST /auth/logout': () => undefined,
@@ -49,6 +57,7 @@ test('concurrent requests with an expired token share one refresh', async () => 
 test.each([
   ['network_error', dropConnection],
   ['service_unavailable', failWith('service_unavailable')],
+  ['service_unavailable', sendProxyPage(401)],
   ['rate_limited', failWith('rate_limited')],
 ])(
   'a refresh that fails with %s keeps the session',
@@ -75,6 +84,7 @@ test('an Idempotency-Key is reused only for the same body while its outcome is u
     ['Tripod', dropConnection],
     ['Camera', dropConnection],
     ['Tripod', failWith('internal_error')],
+    ['Tripod', sendProxyPage(404)],
     ['Tripod', failWith('rate_limited')],
     ['Tripod', () => 'created'],
     ['Tripod', failWith('validation_failed')],
@@ -87,7 +97,7 @@ test('an Idempotency-Key is reused only for the same body while its outcome is u
     });
     await Promise.allSettled([apiClient.post('/records', {name})]);
   }
-  expect(keys.map(key => keys.indexOf(key))).toEqual([0, 1, 0, 0, 0, 5, 6]);
+  expect(keys.map(key => keys.indexOf(key))).toEqual([0, 1, 0, 0, 0, 0, 6, 7]);
 });
 
 test('sign-out cancels a request in flight', async () => {
@@ -96,4 +106,11 @@ test('sign-out cancels a request in flight', async () => {
   await waitFor(() => expect(handlePost).toHaveBeenCalled());
   await signOut();
   expect(await outcome).toMatchObject({code: 'request_cancelled'});
+});
+
+test('a page with status 200 is not a healthy server', async () => {
+  await requestHealth(server.url);
+  await expect(requestHealth(`${server.url}/portal`)).rejects.toMatchObject({
+    code: 'service_unavailable',
+  });
 });

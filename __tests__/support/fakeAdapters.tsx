@@ -1,3 +1,4 @@
+import type {TokenPair} from '@lendcrate/domain';
 import {act, screen} from '@testing-library/react-native';
 import {useEffect, useEffectEvent} from 'react';
 import {View} from 'react-native';
@@ -9,7 +10,6 @@ import type {
   PickedImage,
   PlatformAdapters,
   ReminderPermission,
-  StoredTokens,
 } from '../../src/platform/types';
 
 function createEmitter<Value>() {
@@ -60,7 +60,7 @@ export function createFakeFile(
 
 /** In-memory PlatformAdapters. The pickers and sharers are Jest mocks; the pickers cancel by default. */
 export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}) {
-  let storedTokens: StoredTokens | null = null;
+  let storedTokens: TokenPair | null = null;
   let permission: ReminderPermission = 'undetermined';
   const remindersById = new Map<string, LocalReminder>();
   const links = createEmitter<IncomingLink>();
@@ -120,6 +120,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}) {
       timeZone: 'UTC',
       currency: 'USD',
     }),
+    applyAppearance: jest.fn(),
     openExternalUrl: jest.fn(async () => {}),
     openAppSettings: jest.fn(async () => {}),
     reloadApp: null,

@@ -31,6 +31,15 @@ Object.defineProperty(globalThis, 'navigator', {
 // Each pending request listens to its session's AbortSignal; only Node warns above 10.
 setMaxListeners(100);
 
+const consoleSpies = ['error', 'warn'].map(method =>
+  jest.spyOn(console, method),
+);
+
+// A test that expects a warning clears the spy afterwards.
+afterEach(() => {
+  expect(consoleSpies.flatMap(spy => spy.mock.calls)).toEqual([]);
+});
+
 beforeEach(async () => {
   AppState.currentState = 'active';
   await AsyncStorage.clear();

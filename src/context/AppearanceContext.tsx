@@ -37,7 +37,7 @@ export function AppearanceProvider({
   initialPreferences,
   children,
 }: PropsWithChildren<{initialPreferences: Preferences}>): ReactElement {
-  const {getDeviceLocale} = usePlatform();
+  const {applyAppearance, getDeviceLocale} = usePlatform();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [preferences, setPreferences] = useState(initialPreferences);
   const colorScheme =
@@ -52,6 +52,10 @@ export function AppearanceProvider({
       void i18n.changeLanguage(locale);
     }
   }, [locale]);
+
+  useLayoutEffect(() => {
+    applyAppearance(preferences.appearance);
+  }, [applyAppearance, preferences.appearance]);
 
   const value = useMemo<AppearanceContextValue>(
     () => ({

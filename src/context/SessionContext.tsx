@@ -9,9 +9,8 @@ import {
 } from 'react';
 import {monitorConnectivity} from '../services/connectivity';
 import {
-  adoptStoredTokens,
+  adoptStoredSession,
   setServerUrl,
-  signInWithCard,
   signInWithCode,
   signOut,
 } from '../services/session';
@@ -19,7 +18,7 @@ import {getSessionState, subscribeToSession} from '../services/sessionStore';
 import {usePlatform} from './PlatformContext';
 import {useRequiredContext} from './useRequiredContext';
 
-const sessionActions = {signInWithCode, signInWithCard, signOut, setServerUrl};
+const sessionActions = {signInWithCode, signOut, setServerUrl};
 
 type SessionContextValue = typeof sessionActions & {
   /** Changes at every sign-in and switch; null while signed out. */
@@ -46,7 +45,7 @@ export function SessionProvider({children}: PropsWithChildren): ReactElement {
 
   useEffect(monitorConnectivity, []);
   useEffect(
-    () => tokenStore.subscribeToChanges(adoptStoredTokens),
+    () => tokenStore.subscribeToChanges(adoptStoredSession),
     [tokenStore],
   );
 

@@ -1,16 +1,5 @@
-import {BarChart, LineChart, PieChart} from 'echarts/charts';
-import {
-  GridComponent,
-  LegendComponent,
-  TooltipComponent,
-} from 'echarts/components';
+import {BarChart, PieChart} from 'echarts/charts';
+import {GridComponent} from 'echarts/components';
 
 /** The ECharts modules that both Chart implementations register. */
-export const chartModules = [
-  BarChart,
-  LineChart,
-  PieChart,
-  GridComponent,
-  LegendComponent,
-  TooltipComponent,
-];
+export const chartModules = [BarChart, PieChart, GridComponent];

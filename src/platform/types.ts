@@ -1,22 +1,16 @@
+import type {TokenPair} from '@lendcrate/domain';
 import type {EChartsCoreOption} from 'echarts/core';
 import type {ComponentType, ReactNode} from 'react';
 
 export type Unsubscribe = () => void;
 
-export interface StoredTokens {
-  accessToken: string;
-  refreshToken: string;
-}
-
 /** The keychain on a phone; localStorage in a browser. */
 export interface TokenStore {
-  loadTokens(): Promise<StoredTokens | null>;
-  saveTokens(tokens: StoredTokens): Promise<void>;
+  loadTokens(): Promise<TokenPair | null>;
+  saveTokens(tokens: TokenPair): Promise<void>;
   clearTokens(): Promise<void>;
-  /** Reports writes made by another browser tab. Never fires on a phone. */
-  subscribeToChanges(
-    listener: (tokens: StoredTokens | null) => void,
-  ): Unsubscribe;
+  /** Calls listener when another browser tab may have written. Never fires on a phone. */
+  subscribeToChanges(listener: () => void): Unsubscribe;
 }
 
 /** `isbn` decodes EAN-13; `all` decodes QR and EAN-13. */
@@ -128,7 +122,7 @@ export interface ReminderScheduler {
   subscribeToPresses(listener: (reservationId: string) => void): Unsubscribe;
 }
 
-/** Bar, line and pie series with grid, tooltip and legend. Fills its parent's width. */
+/** Draws the series types in chartModules. Fills its parent's width. */
 export interface ChartProps {
   option: EChartsCoreOption;
   height: number;
@@ -189,6 +183,8 @@ export interface PlatformAdapters {
   incomingLinks: IncomingLinks;
   ActivityMonitor: ComponentType<ActivityMonitorProps>;
   getDeviceLocale(): DeviceLocale;
+  /** Sets the colour scheme of what the system draws, such as the keyboard and scroll bars. */
+  applyAppearance(appearance: 'system' | 'light' | 'dark'): void;
   /** Opens the system browser on a phone; navigates the current tab in a browser. */
   openExternalUrl(url: string): Promise<void>;
   /** Opens the app's page in the system settings. null in a browser. */

@@ -11,7 +11,7 @@ import {getSessionState, type Session} from './sessionStore';
 
 export interface RequestOptions extends Pick<
   AxiosRequestConfig,
-  'params' | 'responseType' | 'timeout' | 'onUploadProgress'
+  'params' | 'responseType' | 'timeout'
 > {
   signal?: AbortSignal;
 }
@@ -157,12 +157,7 @@ export const apiClient = {
       }
     }
     file.appendToFormData(data, 'file');
-    // Android rejects FormData without this header. Each platform adds the boundary.
-    const headers = {'Content-Type': 'multipart/form-data'};
-    return sendPost({...options, url, data, headers}, [
-      getFileId(file),
-      fields,
-    ]);
+    return sendPost({...options, url, data}, [getFileId(file), fields]);
   },
 
   put<Result = void>(

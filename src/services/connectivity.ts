@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
-import {isRetryableError} from '../utils/ApiError';
+import {ApiError, isRetryableError} from '../utils/ApiError';
 import {httpClient} from './httpClient';
 
 const HEALTH_TIMEOUT_MS = 5_000;
@@ -11,10 +11,17 @@ let pendingCheck: Promise<void> | null = null;
 
 /** Rejects unless the server at serverUrl (default: the configured one) is ready. */
 export async function requestHealth(serverUrl?: string): Promise<void> {
-  await httpClient.get('/health', {
+  const {data} = await httpClient.get<{status?: unknown} | null>('/health', {
     baseURL: serverUrl,
     timeout: HEALTH_TIMEOUT_MS,
   });
+  // A captive portal or an unrelated website can answer any path with 200.
+  if (data?.status !== 'ok') {
+    throw new ApiError(
+      'service_unavailable',
+      "the /health body has no status 'ok'",
+    );
+  }
 }
 
 /** Updates onlineManager. Online means that the server answers, whatever the network reports. */

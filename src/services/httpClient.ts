@@ -2,7 +2,7 @@ import type {ErrorBody} from '@lendcrate/domain';
 import axios, {AxiosError} from 'axios';
 import {ApiError} from '../utils/ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 function convertAxiosError(
   error: AxiosError<{error?: ErrorBody} | undefined>,
@@ -30,13 +30,12 @@ function convertAxiosError(
   );
 }
 
-/** For responses without a JSON body, such as a proxy's error pages. */
+/**
+ * For a proxy's error pages. Its 401, 403 and 404 say nothing about the session
+ * or the resource, so they must not sign the user out or delete cached data.
+ */
 const codesByStatus: Record<number, ErrorBody['code']> = {
-  401: 'unauthenticated',
-  403: 'forbidden',
-  404: 'not_found',
   413: 'payload_too_large',
-  422: 'validation_failed',
   429: 'rate_limited',
 };
 

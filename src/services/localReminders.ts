@@ -1,4 +1,5 @@
 import type {LocalReminder, ReminderScheduler} from '../platform/types';
+import {createTaskQueue} from '../utils/createTaskQueue';
 
 interface Reconciliation {
   scheduler: ReminderScheduler;
@@ -9,7 +10,7 @@ interface Reconciliation {
   signal: AbortSignal;
 }
 
-let lastRun: Promise<unknown> = Promise.resolve();
+const enqueueReconciliation = createTaskQueue();
 
 function isSameReminder(first: LocalReminder, second: LocalReminder): boolean {
   return (['id', 'title', 'body', 'alertAtMs'] as const).every(
@@ -67,7 +68,5 @@ async function applyReminders({
 export function reconcileLocalReminders(
   reconciliation: Reconciliation,
 ): Promise<void> {
-  const currentRun = lastRun.then(() => applyReminders(reconciliation));
-  lastRun = Promise.allSettled([currentRun]);
-  return currentRun;
+  return enqueueReconciliation(() => applyReminders(reconciliation));
 }

@@ -2,6 +2,7 @@ import type {LoginRequest, Profile, TokenPair} from '@lendcrate/domain';
 import {onlineManager} from '@tanstack/react-query';
 import type {PlatformAdapters} from '../platform/types';
 import {hasErrorCode, isRetryableError} from '../utils/ApiError';
+import {createTaskQueue} from '../utils/createTaskQueue';
 import {
   exchangeCardToken,
   exchangeCode,
@@ -26,13 +27,17 @@ import {
   writeStoredValue,
 } from './storage';
 
-export type SessionAdapters = Pick<
+type SessionAdapters = Pick<
   PlatformAdapters,
   'fixedServerUrl' | 'tokenStore' | 'reminderScheduler'
 >;
 
 const PROFILE_KEY = 'session.profile';
 const SERVER_URL_KEY = 'device.serverUrl';
+
+// A change of session writes to several asynchronous stores. Interleaved changes
+// could leave tokens behind after sign-out, or mix the data of two users.
+const enqueueChange = createTaskQueue();
 
 let adapters: SessionAdapters;
 let lastSessionId = 0;
@@ -89,8 +94,10 @@ function deactivateSession(wasRevoked: boolean): void {
 }
 
 /** Replaces the current session, if any, without a signed-out state in between. */
-async function startSession(tokens: TokenPair): Promise<void> {
-  const profile = await fetchTokenOwner(tokens);
+async function replaceSession(
+  profile: Profile,
+  tokens: TokenPair,
+): Promise<void> {
   const previousSession = getSessionState().session;
   if (previousSession) {
     revokeSession(previousSession);
@@ -108,14 +115,20 @@ async function startSession(tokens: TokenPair): Promise<void> {
   await activateSession(profile, tokens);
 }
 
-/** Mirrors the token store, which other browser tabs also write. Works offline. */
-export async function adoptStoredTokens(
-  tokens: TokenPair | null,
-): Promise<void> {
+async function startSession(tokens: TokenPair): Promise<void> {
+  const profile = await fetchTokenOwner(tokens);
+  await enqueueChange(() => replaceSession(profile, tokens));
+}
+
+function loadStoredTokens(): Promise<TokenPair | null> {
+  return adapters.tokenStore.loadTokens().catch(() => null);
+}
+
+async function adoptStoredTokens(tokens: TokenPair | null): Promise<void> {
   const profile =
     tokens &&
     ((await readStoredValue<Profile>(PROFILE_KEY)) ??
-      // The iOS keychain outlives a reinstallation; the stored profile does not.
+      // The token store is separate, and can outlive the stored profile.
       (await fetchTokenOwner(tokens).catch(() => null)));
   const {session, wasRevoked} = getSessionState();
   if (!tokens || !profile) {
@@ -126,6 +139,11 @@ export async function adoptStoredTokens(
     await activateSession(profile, tokens);
     await saveProfile(profile);
   }
+}
+
+/** Mirrors the token store, which other browser tabs also write. Works offline. */
+export function adoptStoredSession(): Promise<void> {
+  return enqueueChange(async () => adoptStoredTokens(await loadStoredTokens()));
 }
 
 function applyServerUrl(serverUrl: string | null): void {
@@ -141,9 +159,7 @@ export async function restoreSession(
   applyServerUrl(
     adapters.fixedServerUrl ?? (await readStoredValue<string>(SERVER_URL_KEY)),
   );
-  await adoptStoredTokens(
-    await adapters.tokenStore.loadTokens().catch(() => null),
-  );
+  await adoptStoredSession();
 }
 
 export async function saveProfile(profile: Profile): Promise<void> {
@@ -154,6 +170,33 @@ export async function saveProfile(profile: Profile): Promise<void> {
   }
 }
 
+async function saveRotatedTokens(
+  session: Session,
+  tokens: TokenPair,
+): Promise<void> {
+  if (!session.controller.signal.aborted) {
+    updateSession(session.id, {tokens});
+    await adapters.tokenStore.saveTokens(tokens);
+  }
+}
+
+async function discardRefusedTokens(session: Session): Promise<void> {
+  if (session.controller.signal.aborted) {
+    return;
+  }
+  const storedTokens = await loadStoredTokens();
+  if (
+    storedTokens &&
+    storedTokens.refreshToken !== session.tokens.refreshToken
+  ) {
+    // Another browser tab has rotated the tokens or switched user.
+    await adoptStoredTokens(storedTokens);
+  } else {
+    deactivateSession(true);
+    await clearDevice();
+  }
+}
+
 /** Rotates the tokens of session. Only the server's 401 ends the session. */
 export async function refreshSession(session: Session): Promise<void> {
   try {
@@ -161,14 +204,15 @@ export async function refreshSession(session: Session): Promise<void> {
       session.tokens.refreshToken,
       session.controller.signal,
     );
-    updateSession(session.id, {tokens});
-    await adapters.tokenStore.saveTokens(tokens);
+    await enqueueChange(() => saveRotatedTokens(session, tokens));
   } catch (error) {
-    if (hasErrorCode(error, 'unauthenticated')) {
-      deactivateSession(true);
-      await clearDevice();
+    if (!hasErrorCode(error, 'unauthenticated')) {
+      throw error;
     }
-    throw error;
+    await enqueueChange(() => discardRefusedTokens(session));
+    if (session.controller.signal.aborted) {
+      throw error;
+    }
   }
 }
 
@@ -182,13 +226,15 @@ export async function signInWithCard(cardToken: string): Promise<void> {
 }
 
 /** Never rejects, and does not wait for the server. */
-export async function signOut(): Promise<void> {
-  const {session} = getSessionState();
-  if (session) {
-    revokeSession(session);
-  }
-  deactivateSession(false);
-  await clearDevice();
+export function signOut(): Promise<void> {
+  return enqueueChange(async () => {
+    const {session} = getSessionState();
+    if (session) {
+      revokeSession(session);
+    }
+    deactivateSession(false);
+    await clearDevice();
+  });
 }
 
 /** Signs out first when serverUrl differs, because tokens belong to one server. */

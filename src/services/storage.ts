@@ -23,10 +23,6 @@ export function writeStoredValue(
   return AsyncStorage.setItem(KEY_PREFIX + key, JSON.stringify(value));
 }
 
-export function removeStoredValue(key: StorageKey): Promise<void> {
-  return AsyncStorage.removeItem(KEY_PREFIX + key);
-}
-
 export const SESSION_KEY_PREFIX = `${KEY_PREFIX}session.`;
 
 export async function removeSessionValues(): Promise<void> {

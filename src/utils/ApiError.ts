@@ -51,6 +51,8 @@ export function hasErrorCode(
 export function isRetryableError(error: unknown): boolean {
   return (
     error instanceof ApiError &&
-    (error.status === undefined || error.status >= 500)
+    (error.status === undefined ||
+      error.status >= 500 ||
+      error.code === 'service_unavailable')
   );
 }

@@ -94,8 +94,9 @@ test('an unreachable server shows cached data, signs nobody out and queues no wr
   await openAs(page, group.admin);
   await expect.poll(() => readCache(page)).toContain('Tripod');
 
+  // Some reverse proxies answer 404 while they have no server to forward to.
   await page.route(isApiUrl, route =>
-    route.fulfill({status: 502, body: 'Bad Gateway'}),
+    route.fulfill({status: 404, body: '404 page not found'}),
   );
   await page.reload();
   await expect(getBanner(page)).toBeVisible();
@@ -156,4 +157,21 @@ test('a screen whose download failed opens after Retry', async ({
   await page.unroute(/AccountScreen/);
   await page.getByRole('button', {name: 'Retry'}).click();
   await expect(page.getByRole('button', {name: 'Sign out'})).toBeVisible();
+});
+
+test('a page restored from the back/forward cache notices a sign-out that it missed', async ({
+  page,
+  server,
+}) => {
+  const group = await server.createGroup();
+  await openAs(page, group.admin);
+  await expect(page.getByRole('tab', {name: 'Film club'})).toBeVisible();
+
+  // A page gets no storage event for its own write.
+  await page.evaluate(() => {
+    localStorage.removeItem('lendcrate.tokens');
+    dispatchEvent(new PageTransitionEvent('pageshow', {persisted: true}));
+  });
+
+  await expect(page.getByLabel('Email address')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import {Linking} from 'react-native';
+import {Appearance, Linking} from 'react-native';
 import {createLazyChart} from '../createLazyChart';
 import {getDeviceLocale} from '../getDeviceLocale';
 import type {PlatformAdapters} from '../types';
@@ -31,6 +31,10 @@ export const nativeAdapters: PlatformAdapters = {
   incomingLinks,
   ActivityMonitor,
   getDeviceLocale,
+  applyAppearance: appearance =>
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    ),
   openExternalUrl: url => Linking.openURL(url),
   openAppSettings: () => Linking.openSettings(),
   reloadApp: null,

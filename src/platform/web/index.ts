@@ -26,6 +26,10 @@ export const webAdapters: PlatformAdapters = {
   incomingLinks: createIncomingLinks(),
   ActivityMonitor,
   getDeviceLocale,
+  applyAppearance(appearance) {
+    document.documentElement.style.colorScheme =
+      appearance === 'system' ? 'light dark' : appearance;
+  },
   openExternalUrl: async url => location.assign(url),
   openAppSettings: null,
   reloadApp: () => location.reload(),

@@ -1,14 +1,10 @@
-import type {StoredTokens, TokenStore} from '../types';
+import type {TokenStore} from '../types';
 
 const STORAGE_KEY = 'lendcrate.tokens';
 
-function readTokens(): StoredTokens | null {
-  return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null');
-}
-
 export const tokenStore: TokenStore = {
   async loadTokens() {
-    return readTokens();
+    return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null');
   },
   async saveTokens(tokens) {
     localStorage.setItem(STORAGE_KEY, JSON.stringify(tokens));
@@ -20,10 +16,20 @@ export const tokenStore: TokenStore = {
     const handleStorage = (event: StorageEvent): void => {
       // key is null after localStorage.clear().
       if (event.key === STORAGE_KEY || event.key === null) {
-        listener(readTokens());
+        listener();
+      }
+    };
+    // A page in the back/forward cache can miss storage events.
+    const handlePageShow = (event: PageTransitionEvent): void => {
+      if (event.persisted) {
+        listener();
       }
     };
     window.addEventListener('storage', handleStorage);
-    return () => window.removeEventListener('storage', handleStorage);
+    window.addEventListener('pageshow', handlePageShow);
+    return () => {
+      window.removeEventListener('storage', handleStorage);
+      window.removeEventListener('pageshow', handlePageShow);
+    };
   },
 };
