@@ -38,14 +38,19 @@ export function useLiveQuote<Input, Result>(
     }
   }
 
-  const {data, error, isPending, refetch} = useQuery({
+  const {
+    data,
+    error: requestError,
+    isPending,
+    refetch,
+  } = useQuery({
     queryKey: ['reservations', 'quote', input],
     queryFn: input ? ({signal}) => fetchOutcome(input, signal) : skipToken,
     ...uncachedQueryOptions,
   });
   return {
     data: data?.result,
-    error: error ?? data?.refusal ?? null,
+    error: requestError ?? data?.refusal ?? null,
     isRefused: data?.refusal !== undefined,
     isPending,
     refetch,

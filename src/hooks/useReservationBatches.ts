@@ -11,6 +11,7 @@ import {
   fetchReservationBatch,
   type BatchTransition,
 } from '../services/reservationBatchesApi';
+import {waitForDoubleTapInterval} from '../utils/doubleTap';
 import {useApiMutation, type ApiMutation} from './useApiMutation';
 import {useLiveQuote, type LiveQuote} from './useLiveQuote';
 import {loanQueryKeys} from './useReservations';
@@ -49,7 +50,7 @@ export function useBatchTransition(
 ): ApiMutation<ReservationBatch, BatchTransition> {
   return useApiMutation({
     mutationFn: (transition: BatchTransition) =>
-      applyBatchTransition(batchId, transition),
+      waitForDoubleTapInterval(applyBatchTransition(batchId, transition)),
     invalidates: loanQueryKeys,
   });
 }

@@ -29,6 +29,7 @@ import {
   reportCondition,
   type TransitionRequest,
 } from '../services/reservationsApi';
+import {waitForDoubleTapInterval} from '../utils/doubleTap';
 import {useApiMutation, type ApiMutation} from './useApiMutation';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 
@@ -140,7 +141,9 @@ export function useReservationTransition(): ApiMutation<
   Reservation,
   TransitionRequest
 > {
-  return useReservationMutation(applyTransition);
+  return useReservationMutation(request =>
+    waitForDoubleTapInterval(applyTransition(request)),
+  );
 }
 
 export function useExtendReservation(

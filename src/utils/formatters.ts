@@ -82,7 +82,11 @@ export function createFormatters(locale: string): Formatters {
   }
 
   function formatTime(time: string): string {
-    return formatUtcTime(`1970-01-01T${time === '24:00' ? '00:00' : time}:00Z`);
+    const text = formatUtcTime(
+      `1970-01-01T${time === '24:00' ? '00:00' : time}:00Z`,
+    );
+    // A 24-hour locale would show the end of the day as 0:00.
+    return time === '24:00' && text.startsWith('0') ? time : text;
   }
 
   function formatPeriod({

@@ -27,7 +27,7 @@ export function DateRangePicker({
   const [month, setMonth] = useState(
     getMonth(value?.startDate ?? calendarProps.today),
   );
-  const [anchorDate, setAnchorDate] = useState<string | null>(null);
+  const [anchorDate, setAnchorDate] = useState(value?.startDate ?? null);
   const isChoosingEnd =
     anchorDate !== null &&
     value?.startDate === anchorDate &&

@@ -1,5 +1,5 @@
 import {normalizeSearchText} from '@lendcrate/domain';
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {createThemedStyles, layoutStyles, radii, spacing} from '../../theme';
@@ -43,6 +43,7 @@ export function SelectDialog<Value>({
   const {t} = useTranslation();
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
+  const listRef = useRef<FlatList<SelectOption<Value>>>(null);
   const keyword = normalizeSearchText(searchText.trim());
   const matchingOptions = options.filter(({label, description = ''}) =>
     normalizeSearchText(`${label} ${description}`).includes(keyword),
@@ -51,6 +52,21 @@ export function SelectDialog<Value>({
   function handleClose(): void {
     setSearchText('');
     onClose();
+  }
+
+  // Without a search field every row is rendered, so contentHeight gives the row height.
+  function scrollToSelection(
+    _contentWidth: number,
+    contentHeight: number,
+  ): void {
+    const selectedIndex = options.findIndex(option => option.value === value);
+    const rowHeight = contentHeight / options.length;
+    if (selectedIndex > 1) {
+      listRef.current?.scrollToOffset({
+        offset: (selectedIndex - 1.5) * rowHeight,
+        animated: false,
+      });
+    }
   }
 
   function renderOption({
@@ -112,7 +128,9 @@ export function SelectDialog<Value>({
         extraData={value}
         keyExtractor={option => String(option.value)}
         renderItem={renderOption}
-        initialNumToRender={30}
+        ref={listRef}
+        initialNumToRender={searchable ? 30 : options.length}
+        onContentSizeChange={searchable ? undefined : scrollToSelection}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <Text color="secondaryText" centered>

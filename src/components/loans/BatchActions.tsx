@@ -33,6 +33,9 @@ export function BatchActions({
       reservations.filter(({actions}) => actions.includes(transition)).length >
       1,
   );
+  const hasStarted = reservations.some(
+    ({startDate, today}) => startDate <= today,
+  );
   if (transitions.length === 0) {
     return null;
   }
@@ -54,6 +57,7 @@ export function BatchActions({
           <Button
             key={transition}
             compact
+            variant={hasStarted ? 'filled' : 'outlined'}
             title={t(`loans.batch.actions.${transition}`)}
             disabled={!isOnline}
             loading={mutation.isPending}

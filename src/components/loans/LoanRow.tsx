@@ -37,34 +37,39 @@ export function LoanRow({
 
   return (
     <SwipeActions actions={[messagesAction, ...rowActions]}>
-      <View role="group" aria-label={reservation.itemName} style={styles.row}>
-        <Touchable
-          onPress={() => navigation.navigate('Reservation', params)}
-          style={styles.overview}>
-          <LoanOverview
-            reservation={reservation}
-            showsBorrower={showsBorrower}
-          />
-        </Touchable>
-        {rowActions.length > 0 && (
-          <View style={styles.actions}>
-            {rowActions.map(action => (
-              <Button
-                key={action.name}
-                {...action}
-                icon={undefined}
-                compact
-                style={styles.action}
-              />
-            ))}
-          </View>
-        )}
-        {failure.error ? (
-          <View style={styles.error}>
-            <LoanError {...failure} />
-          </View>
-        ) : null}
-      </View>
+      {isSwiped => (
+        <View role="group" aria-label={reservation.itemName} style={styles.row}>
+          <Touchable
+            onPress={() =>
+              !isSwiped && navigation.navigate('Reservation', params)
+            }
+            style={styles.overview}>
+            <LoanOverview
+              reservation={reservation}
+              showsBorrower={showsBorrower}
+            />
+          </Touchable>
+          {rowActions.length > 0 && (
+            <View style={styles.actions}>
+              {rowActions.map(action => (
+                <Button
+                  key={action.name}
+                  {...action}
+                  icon={undefined}
+                  onPress={() => !isSwiped && action.onPress()}
+                  compact
+                  style={styles.action}
+                />
+              ))}
+            </View>
+          )}
+          {failure.error ? (
+            <View style={styles.error}>
+              <LoanError {...failure} />
+            </View>
+          ) : null}
+        </View>
+      )}
     </SwipeActions>
   );
 }

@@ -1,8 +1,8 @@
 import type {Reservation, ReservationStatus} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {layoutStyles, type Tone} from '../../theme';
+import {StyleSheet, View} from 'react-native';
+import {layoutStyles, spacing, type Tone} from '../../theme';
 import {StatusBadge} from '../common/StatusBadge';
 import {Text} from '../common/Text';
 import {PaymentCountdown} from './PaymentCountdown';
@@ -27,7 +27,7 @@ export function LoanStatus({
   const {status} = reservation;
   const description = useLoanText().describeStatus(reservation);
   return (
-    <View style={layoutStyles.wrappingRow}>
+    <View style={[layoutStyles.wrappingRow, styles.row]}>
       <StatusBadge
         title={t(`loans.statuses.${status}`)}
         tone={tonesByStatus[status]}
@@ -50,3 +50,5 @@ export function LoanStatus({
     </View>
   );
 }
+
+const styles = StyleSheet.create({row: {rowGap: spacing.xs}});

@@ -3,11 +3,13 @@ import {
   messageContentSchema,
   type Item,
   type ItemLending,
+  type MessageContent,
   type Reservation,
 } from '@lendcrate/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useQuote} from '../../hooks/useLiveQuote';
 import {useCreateReservation} from '../../hooks/useReservations';
@@ -47,6 +49,8 @@ export function ReserveForm({
   const navigation = useAppNavigation();
   const showToast = useToast();
   const isOnline = useIsOnline();
+  // On a small phone, the keyboard and the quote together would cover the focused field.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [draft, setDraft] = useState(() => createPeriodDraft(params));
   const [requestedQty, setRequestedQty] = useState(
     Math.max(1, Math.trunc(Number(params.qty)) || 1),
@@ -63,12 +67,7 @@ export function ReserveForm({
   const {form, control, submit} = useZodForm({
     schema: messageContentSchema,
     defaultValues: {text: '', imageUrls: []},
-    onSubmit: message =>
-      input &&
-      creation.mutate(
-        {...input, message: hasMessageContent(message) ? message : undefined},
-        {onSuccess: openResult},
-      ),
+    onSubmit: reserveItem,
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const {error, isRefused} = getRequestFailure(input, quote, creation);
@@ -87,19 +86,31 @@ export function ReserveForm({
     }
   }
 
+  function reserveItem(content: MessageContent): void {
+    Keyboard.dismiss();
+    if (input) {
+      const message = hasMessageContent(content) ? content : undefined;
+      creation.mutate({...input, message}, {onSuccess: openResult});
+    }
+  }
+
   const footer = (
     <>
-      <QuoteStatus
-        draft={draft}
-        quote={quote.data}
-        isChecking={quote.isPending}
-        error={error}
-        onRetry={error === quote.error ? quote.refetch : submit}
-        onSelectPeriod={nextPeriod => setDraft(createPeriodDraft(nextPeriod))}>
-        {input && hasErrorCode(error, 'not_available', 'blocked_range') && (
-          <WaitlistButton key={JSON.stringify(input)} input={input} />
-        )}
-      </QuoteStatus>
+      <View style={isKeyboardVisible && styles.hidden}>
+        <QuoteStatus
+          draft={draft}
+          quote={quote.data}
+          isChecking={quote.isPending}
+          error={error}
+          onRetry={error === quote.error ? quote.refetch : submit}
+          onSelectPeriod={nextPeriod =>
+            setDraft(createPeriodDraft(nextPeriod))
+          }>
+          {input && hasErrorCode(error, 'not_available', 'blocked_range') && (
+            <WaitlistButton key={JSON.stringify(input)} input={input} />
+          )}
+        </QuoteStatus>
+      </View>
       <ButtonRow>
         <Button
           variant="outlined"
@@ -165,3 +176,5 @@ export function ReserveForm({
     </PageContainer>
   );
 }
+
+const styles = StyleSheet.create({hidden: {display: 'none'}});

@@ -11,7 +11,8 @@ import type {LoanAction} from './useLoanActions';
 
 interface SwipeActionsProps {
   actions: Omit<LoanAction, 'name'>[];
-  children: ReactNode;
+  /** children must ignore presses while isSwiped, because a mouse drag ends with a click. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 /**
@@ -24,7 +25,6 @@ export function SwipeActions({
   children,
 }: SwipeActionsProps): ReactElement {
   const styles = useStyles();
-  // A mouse drag ends with a click, which must not reach children.
   const [isSwiped, setIsSwiped] = useState(false);
 
   function renderActions(
@@ -63,13 +63,12 @@ export function SwipeActions({
       overshootRight={false}
       renderRightActions={renderActions}
       containerStyle={styles.container}>
-      <View style={isSwiped && styles.swiped}>{children}</View>
+      {children(isSwiped)}
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  swiped: {pointerEvents: 'box-only'},
   container: {borderRadius: radii.card},
   // The margin keeps the fill from showing through the row's anti-aliased corners.
   actions: {
