@@ -35,6 +35,8 @@ function createProject(platform, otherPlatform) {
 
 module.exports = {
   projects: [createProject('ios', 'android'), createProject('android', 'ios')],
+  // One per project, since each has its own transform cache. The default on two cores is 1.
+  maxWorkers: 2,
   // With an empty cache, a lazy screen is transformed while its test runs.
   testTimeout: 240_000,
 };

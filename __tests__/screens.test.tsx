@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {routeNames, routes} from '../src/navigation/routes';
+import {savePreferences} from '../src/services/preferences';
 import {setUpGroup} from '../test/contract/publicApi';
 import {renderApp, setUpServer, waitUntilIdle} from './support/renderApp';
 
@@ -54,6 +55,13 @@ it('has an expected text for every route', () => {
   expect(Object.keys(expectedTextByRoute).sort()).toEqual(
     routeNames.toSorted(),
   );
+});
+
+it("passes the stored appearance to the system's own views", async () => {
+  await savePreferences({appearance: 'dark', language: 'system'});
+  const {applyAppearance} = await renderApp(server);
+  await waitUntilIdle();
+  expect(applyAppearance.mock.calls).toEqual([['dark']]);
 });
 
 it.each(Object.entries(expectedTextByRoute))(

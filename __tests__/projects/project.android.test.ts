@@ -50,6 +50,12 @@ it('starts the registered component with the react-native-screens fragment facto
   expect(source).toMatch(/RNScreensFragmentFactory\(\).*super\.onCreate/s);
 });
 
+it('keeps a link that arrives before JavaScript has started', () => {
+  expect(readText('java/app/lendcrate/MainActivity.kt')).toMatch(
+    /fun onNewIntent[^}]*setIntent\(intent\)/,
+  );
+});
+
 it('reads release signing from the environment and never uses the debug key', () => {
   const buildScript = readText('../../build.gradle');
   expect(buildScript).toMatch(/storePassword System\.getenv/);

@@ -1,4 +1,4 @@
-import {DomainError} from '@lendcrate/domain';
+import {DomainError, refreshSchema} from '@lendcrate/domain';
 import {waitFor} from '@testing-library/react-native';
 import {apiClient} from '../../src/services/apiClient';
 import {requestHealth} from '../../src/services/connectivity';
@@ -70,6 +70,20 @@ test.each([
     expect(await apiClient.get('/records')).toBe('accepted');
   },
 );
+
+test('a refresh whose response was lost repeats its retryKey after a restart', async () => {
+  handleRefresh.mockImplementation(dropConnection);
+  await Promise.allSettled([apiClient.get('/records')]);
+
+  await restoreSession(adapters);
+  handleRefresh.mockImplementation(() => newTokens);
+  await apiClient.get('/records');
+
+  const [firstBody, secondBody] = handleRefresh.mock.calls.map(([{body}]) =>
+    refreshSchema.required().parse(body),
+  );
+  expect(secondBody).toEqual(firstBody);
+});
 
 test('a refresh that gets 401 ends the session', async () => {
   handleRefresh.mockImplementation(failWith('unauthenticated'));

@@ -2,7 +2,6 @@ import {apiClient} from '../../src/services/apiClient';
 import {fetchTokenOwner} from '../../src/services/authApi';
 import {
   adoptStoredSession,
-  refreshSession,
   restoreSession,
   signInWithCard,
   signOut,
@@ -12,6 +11,7 @@ import {
   subscribeToSession,
 } from '../../src/services/sessionStore';
 import {writeStoredValue} from '../../src/services/storage';
+import {renewTokens} from '../../src/services/tokenRefresh';
 import {setUpGroup} from '../../test/contract/publicApi';
 import {createFakeAdapters} from '../support/fakeAdapters';
 import {setUpServer} from '../support/renderApp';
@@ -71,7 +71,7 @@ function deferNextTokenWrite() {
 }
 
 test.each([
-  ['a refresh', () => refreshSession(getSessionState().session)],
+  ['a refresh', () => renewTokens(getSessionState().session)],
   [
     'a card sign-in',
     async () => signInWithCard((await group.issueCard('Mia')).cardToken),

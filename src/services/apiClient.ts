@@ -1,13 +1,13 @@
 import {onlineManager} from '@tanstack/react-query';
 import type {AxiosRequestConfig} from 'axios';
 import type {PickedFile} from '../platform/types';
-import {ApiError, hasErrorCode} from '../utils/ApiError';
+import {hasErrorCode} from '../utils/ApiError';
 import {buildAuthorizationHeader} from './authApi';
 import {checkConnectivity} from './connectivity';
 import {httpClient} from './httpClient';
 import {sendIdempotently} from './idempotencyKeys';
-import {refreshSession} from './session';
-import {getSessionState, type Session} from './sessionStore';
+import {requireSession, type Session} from './sessionStore';
+import {renewTokens} from './tokenRefresh';
 
 export interface RequestOptions extends Pick<
   AxiosRequestConfig,
@@ -19,34 +19,6 @@ export interface RequestOptions extends Pick<
 interface PostOptions extends RequestOptions {
   /** Omits the Idempotency-Key, for a POST that writes nothing. */
   isReadOnly?: boolean;
-}
-
-const pendingRefreshes = new Map<number, Promise<void>>();
-
-/** Returns the current session, which must be expectedId when that is given. */
-function requireSession(expectedId?: number): Session {
-  const {session} = getSessionState();
-  if (
-    !session ||
-    session.controller.signal.aborted ||
-    (expectedId ?? session.id) !== session.id
-  ) {
-    throw new ApiError('request_cancelled', 'the session has ended');
-  }
-  return session;
-}
-
-/** Requests that were refused with the same tokens share one refresh. */
-async function renewTokens(refusedSession: Session): Promise<Session> {
-  const {id, tokens} = refusedSession;
-  if (requireSession(id).tokens === tokens && !pendingRefreshes.has(id)) {
-    pendingRefreshes.set(
-      id,
-      refreshSession(refusedSession).finally(() => pendingRefreshes.delete(id)),
-    );
-  }
-  await pendingRefreshes.get(id);
-  return requireSession(id);
 }
 
 async function sendInSession<Result>(

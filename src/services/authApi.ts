@@ -2,6 +2,7 @@ import type {
   CodeRequest,
   LoginRequest,
   Profile,
+  RefreshRequest,
   SignUpRequest,
   TokenPair,
 } from '@lendcrate/domain';
@@ -35,10 +36,10 @@ export function exchangeCardToken(cardToken: string): Promise<TokenPair> {
 }
 
 export function exchangeRefreshToken(
-  refreshToken: string,
+  request: RefreshRequest,
   signal?: AbortSignal,
 ): Promise<TokenPair> {
-  return requestTokens('/auth/refresh', {refreshToken}, signal);
+  return requestTokens('/auth/refresh', request, signal);
 }
 
 export async function revokeTokens({refreshToken}: TokenPair): Promise<void> {

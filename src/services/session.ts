@@ -1,12 +1,11 @@
 import type {LoginRequest, Profile, TokenPair} from '@lendcrate/domain';
 import {onlineManager} from '@tanstack/react-query';
 import type {PlatformAdapters} from '../platform/types';
-import {hasErrorCode, isRetryableError} from '../utils/ApiError';
+import {isRetryableError} from '../utils/ApiError';
 import {createTaskQueue} from '../utils/createTaskQueue';
 import {
   exchangeCardToken,
   exchangeCode,
-  exchangeRefreshToken,
   fetchTokenOwner,
   revokeTokens,
 } from './authApi';
@@ -170,50 +169,38 @@ export async function saveProfile(profile: Profile): Promise<void> {
   }
 }
 
-async function saveRotatedTokens(
+function enqueueUnlessEnded(
+  session: Session,
+  applyChange: () => Promise<void>,
+): Promise<void> {
+  return enqueueChange(async () => {
+    if (!session.controller.signal.aborted) {
+      await applyChange();
+    }
+  });
+}
+
+export function saveRotatedTokens(
   session: Session,
   tokens: TokenPair,
 ): Promise<void> {
-  if (!session.controller.signal.aborted) {
+  return enqueueUnlessEnded(session, async () => {
     updateSession(session.id, {tokens});
     await adapters.tokenStore.saveTokens(tokens);
-  }
+  });
 }
 
-async function discardRefusedTokens(session: Session): Promise<void> {
-  if (session.controller.signal.aborted) {
-    return;
-  }
-  const storedTokens = await loadStoredTokens();
-  if (
-    storedTokens &&
-    storedTokens.refreshToken !== session.tokens.refreshToken
-  ) {
-    // Another browser tab has rotated the tokens or switched user.
-    await adoptStoredTokens(storedTokens);
-  } else {
-    deactivateSession(true);
-    await clearDevice();
-  }
-}
-
-/** Rotates the tokens of session. Only the server's 401 ends the session. */
-export async function refreshSession(session: Session): Promise<void> {
-  try {
-    const tokens = await exchangeRefreshToken(
-      session.tokens.refreshToken,
-      session.controller.signal,
-    );
-    await enqueueChange(() => saveRotatedTokens(session, tokens));
-  } catch (error) {
-    if (!hasErrorCode(error, 'unauthenticated')) {
-      throw error;
+/** Ends session, unless another browser tab has rotated its tokens or switched user. */
+export function discardRefusedTokens(session: Session): Promise<void> {
+  return enqueueUnlessEnded(session, async () => {
+    const tokens = await loadStoredTokens();
+    if (tokens && tokens.refreshToken !== session.tokens.refreshToken) {
+      await adoptStoredTokens(tokens);
+    } else {
+      deactivateSession(true);
+      await clearDevice();
     }
-    await enqueueChange(() => discardRefusedTokens(session));
-    if (session.controller.signal.aborted) {
-      throw error;
-    }
-  }
+  });
 }
 
 export async function signInWithCode(request: LoginRequest): Promise<void> {

@@ -1,4 +1,5 @@
 import type {Profile, TokenPair} from '@lendcrate/domain';
+import {ApiError} from '../utils/ApiError';
 
 export interface Session {
   /** Differs for every sign-in in this process. */
@@ -9,7 +10,7 @@ export interface Session {
   controller: AbortController;
 }
 
-export interface SessionState {
+interface SessionState {
   serverUrl: string | null;
   session: Session | null;
   /** True when the server, not the user, ended the last session. */
@@ -21,6 +22,19 @@ const listeners = new Set<() => void>();
 
 export function getSessionState(): SessionState {
   return state;
+}
+
+/** Returns the current session, which must be expectedId when that is given. */
+export function requireSession(expectedId?: number): Session {
+  const {session} = getSessionState();
+  if (
+    !session ||
+    session.controller.signal.aborted ||
+    (expectedId ?? session.id) !== session.id
+  ) {
+    throw new ApiError('request_cancelled', 'the session has ended');
+  }
+  return session;
 }
 
 export function updateSessionState(changes: Partial<SessionState>): void {

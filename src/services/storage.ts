@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const KEY_PREFIX = 'lendcrate.';
 
 /** `session.` values are deleted at every sign-out; `device.` values are kept. */
-export type StorageKey = `${'device' | 'session'}.${string}`;
+type StorageKey = `${'device' | 'session'}.${string}`;
 
 /** Returns null for a missing or unreadable value. */
 export async function readStoredValue<Value>(

@@ -5,7 +5,7 @@ import {
   type CameraDevice,
 } from 'react-native-vision-camera';
 
-export type CameraAccess =
+type CameraAccess =
   {state: 'starting' | 'denied'} | {state: 'granted'; devices: CameraDevice[]};
 
 // useCameraDevices cannot distinguish "not loaded yet" from "no camera".
