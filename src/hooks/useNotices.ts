@@ -10,7 +10,7 @@ import {
 import {useApiMutation, type ApiMutation} from './useApiMutation';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 
-export const noticeListsQueryKey = ['notices', 'lists'] as const;
+const noticeListsQueryKey = ['notices', 'lists'] as const;
 const invalidates = [noticeListsQueryKey];
 
 /** Home stays mounted, so nothing else would bring in a new notice. */

@@ -3,8 +3,7 @@ import type {ComponentType} from 'react';
 import type {RouteName, ScreenProps} from './types';
 
 /** `account` excludes card sessions; `admin` requires that role in params.groupId. */
-export type RouteAccess =
-  'public' | 'signedOut' | 'signedIn' | 'account' | 'admin';
+type RouteAccess = 'public' | 'signedOut' | 'signedIn' | 'account' | 'admin';
 
 interface RouteDefinition<Name extends RouteName> {
   /** Relative to /app/ in a browser and to lendcrate:// on a phone. */

@@ -98,9 +98,12 @@ export function createFormatters(locale: string): Formatters {
     if (startTime && endTime) {
       return `${formatDate(startDate)} · ${formatTime(startTime)} – ${formatTime(endTime)}`;
     }
+    const formatEndpoint = [startDate, endDate].every(isCurrentYear)
+      ? formatDateWithoutYear
+      : formatDateWithYear;
     return startDate === endDate
-      ? formatDate(startDate)
-      : `${formatDate(startDate)} – ${formatDate(endDate)}`;
+      ? formatEndpoint(startDate)
+      : `${formatEndpoint(startDate)} – ${formatEndpoint(endDate)}`;
   }
 
   function formatMoney(amount: number, currency: string): string {

@@ -17,5 +17,5 @@ export function expectItemNames(page, expectedNames) {
 
 export async function openItem(page, name) {
   await getItemRows(page).filter({hasText: name}).click();
-  await expect(page.getByRole('heading', {name})).toBeVisible();
+  await expect(page.getByRole('heading', {name, level: 2})).toBeVisible();
 }

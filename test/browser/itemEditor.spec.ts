@@ -158,7 +158,9 @@ test('confirms conflicts and discarding, and keeps a concurrent change to anothe
   await expect(getTextbox(page, 'Name')).toHaveValue('Tall tripod');
   await getButton(page, 'Save').click();
   await getButton(page, 'Save anyway').click();
-  await expect(page.getByRole('heading', {name: 'Tall tripod'})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Tall tripod', level: 1}),
+  ).toBeVisible();
   expect((await admin.get(`/items/${item.id}`)).body).toMatchObject({
     stock: 1,
     blockedRanges: [buildDays(20)],

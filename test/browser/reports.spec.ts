@@ -10,7 +10,7 @@ test('an admin reads the usage report and the audit log, and a member cannot', a
     await createLendingFixture(server);
   await group.createItem({name: 'Dolly'});
   await requestAction(await createLoan(), 'return');
-  await admin.patch(`/items/${item.id}`, {stock: 3});
+  await admin.patch(`/items/${item.id}`, {stock: 3, userReturn: false});
 
   await openAs(page, admin, `groups/${group.id}/manage`);
   await page.getByRole('button', {name: 'Usage report'}).click();
@@ -42,7 +42,9 @@ test('an admin reads the usage report and the audit log, and a member cannot', a
   await expect(page.getByText('Tripod was lent to Mina')).toBeHidden();
   await expect(
     page.getByRole('group', {name: 'Tripod was edited'}),
-  ).toContainText(/Group admin.*Stock: 1 → 3/);
+  ).toContainText(
+    /Stock: 1 → 3\sReturns confirmed by: Group default → Admin.*Group admin/,
+  );
 
   await openAs(page, member, `groups/${group.id}/audit-log`);
   await expect(page.getByText(/admin/i).first()).toBeVisible();

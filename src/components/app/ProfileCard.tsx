@@ -21,8 +21,12 @@ export function ProfileCard({
     <Card style={styles.card}>
       <Avatar name={name} size={56} />
       <View style={layoutStyles.fill}>
-        <Text variant="title">{name}</Text>
-        <Text color="secondaryText">{detail}</Text>
+        <Text variant="title" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text color="secondaryText" numberOfLines={2}>
+          {detail}
+        </Text>
       </View>
       {action}
     </Card>

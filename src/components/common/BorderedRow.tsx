@@ -8,6 +8,8 @@ import {Touchable} from './Touchable';
 interface BorderedRowProps {
   title: string;
   subtitle?: string;
+  /** Unlimited by default. */
+  subtitleLineCount?: number;
   icon?: IconName;
   /** An avatar or thumbnail. */
   leading?: ReactNode;
@@ -23,6 +25,7 @@ interface BorderedRowProps {
 export function BorderedRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   leading,
   trailing,
@@ -42,7 +45,11 @@ export function BorderedRow({
           numberOfLines={2}>
           {title}
         </Text>
-        {subtitle ? <Text color="secondaryText">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text color="secondaryText" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
     </>
   );

@@ -31,12 +31,11 @@ export function PagedList<Row extends {id: string}>({
   onRefresh,
   wide,
   hasFloatingButton,
-  headerless,
   contentContainerStyle,
   ...listProps
 }: PagedListProps<Row>): ReactElement {
   const isOnline = useIsOnline();
-  const contentStyle = useContentStyle({wide, hasFloatingButton, headerless});
+  const contentStyle = useContentStyle({wide, hasFloatingButton});
   const refreshControl = useRefreshControl(() =>
     Promise.all([query.refetch(), onRefresh?.()]),
   );

@@ -38,7 +38,7 @@ export function QueryFallback({
     return <LoadingIndicator compact={compact} />;
   }
   if (compact) {
-    return query.error ? (
+    return isOnline ? (
       <InlineError error={query.error} onRetry={retryAction.onPress} />
     ) : (
       <Callout

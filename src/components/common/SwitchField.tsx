@@ -34,7 +34,8 @@ export function SwitchField({
         <FieldMessage error={error} hint={hint} />
       </Pressable>
       <Switch
-        aria-label={label}
+        // React Native's Switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

@@ -5,7 +5,7 @@ import {CountBadge} from './CountBadge';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-export interface TabOption<Value> {
+interface TabOption<Value> {
   value: Value;
   label: string;
   count?: number;

@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 import {fontSizes, useColors, type ColorName} from '../../theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof fontSizes;
   /** Defaults to secondaryText for captions and to text otherwise. */
   color?: ColorName;

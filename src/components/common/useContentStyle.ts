@@ -7,22 +7,19 @@ export interface ContentLayout {
   /** Uses the wide maximum width, for grids and two-column layouts. */
   wide?: boolean;
   hasFloatingButton?: boolean;
-  /** Adds the top safe-area inset, for screens without a navigation header. */
-  headerless?: boolean;
 }
 
 /** Returns the centred, padded, safe-area-aware style of a scrolling page's content. */
 export function useContentStyle({
   wide,
   hasFloatingButton,
-  headerless,
 }: ContentLayout): StyleProp<ViewStyle> {
   const insets = useSafeAreaInsets();
   return [
     wide ? layoutStyles.wideWidth : layoutStyles.readableWidth,
     {
       flexGrow: 1,
-      paddingTop: spacing.md + (headerless ? insets.top : 0),
+      paddingTop: spacing.md,
       paddingLeft: spacing.md + insets.left,
       paddingRight: spacing.md + insets.right,
       paddingBottom:

@@ -48,10 +48,7 @@ export function NoticeForm({
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   return (
-    <Card
-      title={t(
-        notice ? 'community.notices.editTitle' : 'community.notices.newTitle',
-      )}>
+    <Card>
       <FormTextField
         control={control}
         name="title"

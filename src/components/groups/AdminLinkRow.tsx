@@ -22,7 +22,7 @@ const iconsByRouteName = {
   GroupSettings: 'settings',
 } as const;
 
-export type AdminRouteName = keyof typeof iconsByRouteName;
+type AdminRouteName = keyof typeof iconsByRouteName;
 
 interface AdminLinkRowProps {
   routeName: AdminRouteName;

@@ -4,7 +4,7 @@ import {TabActions} from '@react-navigation/native';
 import {useEffect, useRef, type ComponentRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {SafeAreaView, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, spacing} from '../../theme';
 import {Logo} from '../app/Logo';
 import {GroupTabButton} from './GroupTabButton';
@@ -35,6 +35,8 @@ export function GroupTabBar({
   const {t} = useTranslation();
   const styles = useStyles();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  // Unlike SafeAreaView, the hook reads the zero bottom inset that a card session provides.
+  const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
   const isScrolling = !isSideBar && groups.length > MAX_FIXED_TAB_COUNT;
   const tabWidth = isScrolling ? width / SCROLLING_TABS_PER_WIDTH : undefined;
@@ -89,7 +91,15 @@ export function GroupTabBar({
     );
   }
   return (
-    <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.bottomBar}>
+    <View
+      style={[
+        styles.bottomBar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
       {isScrolling ? (
         <ScrollView
           ref={scrollRef}
@@ -101,7 +111,7 @@ export function GroupTabBar({
       ) : (
         tabList
       )}
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -1,10 +1,9 @@
 import {hasPermission} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useGroup} from '../../hooks/useGroups';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {layoutStyles} from '../../theme';
+import {ChipStrip} from '../common/ChipStrip';
 import {Pill} from '../common/Pill';
 import {MyLoansPill} from '../loans/MyLoansPill';
 
@@ -14,7 +13,7 @@ export function HomeShortcuts({groupId}: {groupId?: string}): ReactElement {
   const navigation = useAppNavigation();
   const group = useGroup(groupId);
   return (
-    <View style={layoutStyles.wrappingRow}>
+    <ChipStrip>
       <Pill
         icon="qr-code-scanner"
         title={t('scan.titles.Scan')}
@@ -28,6 +27,6 @@ export function HomeShortcuts({groupId}: {groupId?: string}): ReactElement {
           onPress={() => navigation.navigate('Manage', {groupId: group.id})}
         />
       )}
-    </View>
+    </ChipStrip>
   );
 }

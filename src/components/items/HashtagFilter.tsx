@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useHashtags} from '../../hooks/useItems';
 import {Chip} from '../common/Chip';
-import {ChipStrip} from './ChipStrip';
+import {ChipStrip} from '../common/ChipStrip';
 import {HashtagSearchDialog} from './HashtagSearchDialog';
 
 const SUGGESTED_HASHTAG_COUNT = 8;

@@ -6,6 +6,7 @@ import {useFolders} from '../../hooks/useFolders';
 import {useItemFilters} from '../../hooks/useItemFilters';
 import {layoutStyles, spacing, useIsWideLayout} from '../../theme';
 import {Chip} from '../common/Chip';
+import {ChipStrip} from '../common/ChipStrip';
 import {buildFolderOptions} from './folders/folderOptions';
 import {HashtagFilter} from './HashtagFilter';
 import {ItemSearchField} from './ItemSearchField';
@@ -42,33 +43,38 @@ export function ItemFilterBar({
             onChange={searchText => updateFilters({searchText})}
           />
         </View>
-        <View style={[layoutStyles.wrappingRow, layoutStyles.shrink]}>
-          <Chip
-            title={t('items.list.availableNow')}
-            selected={filters.isAvailableOnly}
-            onPress={() =>
-              updateFilters({isAvailableOnly: !filters.isAvailableOnly})
-            }
-          />
-          <SelectChip
-            label={t('items.list.sort')}
-            icon="sort"
-            options={ITEM_SORTS.map(sort => ({
-              value: sort,
-              label: t(`items.list.sorts.${sort}`),
-            }))}
-            value={filters.sort}
-            onChange={sort => updateFilters({sort})}
-          />
-          {folders && folders.length > 0 && (
-            <SelectChip
-              label={t('items.fields.folder')}
-              icon={filters.folderId ? 'folder' : 'folder-open'}
-              options={buildFolderOptions(folders, t('items.list.allFolders'))}
-              value={filters.folderId}
-              onChange={folderId => updateFilters({folderId})}
+        <View style={layoutStyles.shrink}>
+          <ChipStrip>
+            <Chip
+              title={t('items.list.availableNow')}
+              selected={filters.isAvailableOnly}
+              onPress={() =>
+                updateFilters({isAvailableOnly: !filters.isAvailableOnly})
+              }
             />
-          )}
+            <SelectChip
+              label={t('items.list.sort')}
+              icon="sort"
+              options={ITEM_SORTS.map(sort => ({
+                value: sort,
+                label: t(`items.list.sorts.${sort}`),
+              }))}
+              value={filters.sort}
+              onChange={sort => updateFilters({sort})}
+            />
+            {folders && folders.length > 0 && (
+              <SelectChip
+                label={t('items.fields.folder')}
+                icon={filters.folderId ? 'folder' : 'folder-open'}
+                options={buildFolderOptions(
+                  folders,
+                  t('items.list.allFolders'),
+                )}
+                value={filters.folderId}
+                onChange={folderId => updateFilters({folderId})}
+              />
+            )}
+          </ChipStrip>
         </View>
       </View>
       <HashtagFilter

@@ -5,6 +5,7 @@ import {
 } from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useEmailSettings} from '../../hooks/useEmailSettings';
 import {useGroups} from '../../hooks/useGroups';
 import {Card} from '../common/Card';
@@ -25,15 +26,17 @@ export function EmailSettingsCard(): ReactElement {
   return (
     <Card title={t('notifications.emailTitle')}>
       <QueryState query={query} compact>
-        {settings =>
-          categories.map(category => (
-            <EmailSwitch
-              key={category}
-              category={category}
-              isEnabled={settings[category]}
-            />
-          ))
-        }
+        {settings => (
+          <View>
+            {categories.map(category => (
+              <EmailSwitch
+                key={category}
+                category={category}
+                isEnabled={settings[category]}
+              />
+            ))}
+          </View>
+        )}
       </QueryState>
     </Card>
   );

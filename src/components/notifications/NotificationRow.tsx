@@ -7,7 +7,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {BorderedRow} from '../common/BorderedRow';
+import {EventRow} from '../common/EventRow';
 import type {IconName} from '../common/Icon';
 import {StatusBadge} from '../common/StatusBadge';
 import {getWaitlistReserveParams} from '../loans/reserveParams';
@@ -50,7 +50,7 @@ export function NotificationRow({
   }
 
   return (
-    <BorderedRow
+    <EventRow
       icon={iconsByCategory[EMAIL_CATEGORIES_BY_KIND[kind]]}
       title={t(`notifications.kinds.${kind}`, {
         itemName: notification.itemName,
@@ -59,15 +59,9 @@ export function NotificationRow({
         borrowerName:
           notification.borrowerName || t('notifications.formerUser'),
       })}
-      subtitle={[
-        messageText || (period && formatPeriod(period)),
-        t('notifications.sentAt', {
-          time: formatInstant(notification.createdAt),
-        }),
-      ]
-        .filter(Boolean)
-        .join('\n')}
-      trailing={
+      detail={messageText || (period && formatPeriod(period))}
+      caption={formatInstant(notification.createdAt)}
+      badge={
         !isRead && <StatusBadge title={t('notifications.new')} tone="primary" />
       }
       onPress={handlePress}

@@ -42,5 +42,5 @@ export function PaymentRow({payment}: {payment: Payment}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: {alignItems: 'flex-end', gap: spacing.xs},
+  figure: {alignItems: 'flex-end', gap: spacing.xs, padding: spacing.xs},
 });

@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useGroup} from '../../hooks/useGroups';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {BorderedRow} from '../common/BorderedRow';
+import {EventRow} from '../common/EventRow';
 import type {IconName} from '../common/Icon';
-import {Text} from '../common/Text';
 import {useChangeText} from './useChangeText';
 
 const iconsByCategory: Record<AuditCategory, IconName> = {
@@ -26,12 +25,11 @@ export function AuditEntryRow({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatInstant, formatPeriod} = useFormatters();
-  const listChanges = useChangeText(useGroup(groupId)?.currency);
+  const changeText = useChangeText(entry, useGroup(groupId)?.currency);
   const {itemId, itemName, itemCount, reservationId, period} = entry;
   const actorName =
     (entry.actorName ?? t('reports.audit.automatic')) ||
     t('notifications.formerUser');
-  const detailLines = period ? [formatPeriod(period)] : listChanges(entry);
 
   function handlePress(): void {
     if (reservationId) {
@@ -42,18 +40,16 @@ export function AuditEntryRow({
   }
 
   return (
-    <BorderedRow
+    <EventRow
       icon={iconsByCategory[entry.category]}
       title={t(`reports.audit.actions.${entry.action}`, {
         itemName,
         itemCount,
         name: entry.subjectName || t('notifications.formerUser'),
       })}
-      subtitle={`${actorName} · ${formatInstant(entry.createdAt)}`}
-      onPress={reservationId || itemId ? handlePress : undefined}>
-      {detailLines.length > 0 && (
-        <Text variant="caption">{detailLines.join('\n')}</Text>
-      )}
-    </BorderedRow>
+      detail={period ? formatPeriod(period) : changeText}
+      caption={`${actorName} · ${formatInstant(entry.createdAt)}`}
+      onPress={reservationId || itemId ? handlePress : undefined}
+    />
   );
 }

@@ -32,7 +32,11 @@ export function MonthlyLoansCard({
         data: months.map(({month}) =>
           monthFormat.format(new Date(`${month}-01`)),
         ),
-        axisLabel: {color: colors.secondaryText},
+        axisLabel: {
+          color: colors.secondaryText,
+          // Every second month, ending with the latest.
+          interval: (index: number) => (months.length - index) % 2 === 1,
+        },
         axisLine: {lineStyle: {color: colors.divider}},
       },
       yAxis: {type: 'value', show: false},
@@ -57,13 +61,17 @@ export function MonthlyLoansCard({
           {t('reports.total', {total: formatNumber(totalCount)})}
         </Text>
       }>
-      <Chart
-        option={option}
-        height={200}
-        accessibilityLabel={months
-          .map(({month, loanCount}) => `${formatMonth(month)}: ${loanCount}`)
-          .join(', ')}
-      />
+      {totalCount === 0 ? (
+        <Text color="secondaryText">{t('reports.noLoans')}</Text>
+      ) : (
+        <Chart
+          option={option}
+          height={200}
+          accessibilityLabel={months
+            .map(({month, loanCount}) => `${formatMonth(month)}: ${loanCount}`)
+            .join(', ')}
+        />
+      )}
     </Card>
   );
 }

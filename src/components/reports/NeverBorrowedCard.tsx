@@ -32,12 +32,12 @@ export function NeverBorrowedCard({
           main={{
             label: t('reports.neverBorrowed'),
             value: neverBorrowedCount,
-            color: 'warning',
+            color: 'primary',
           }}
           rest={{
             label: t('reports.borrowed'),
             value: itemCount - neverBorrowedCount,
-            color: 'primary',
+            color: 'secondaryText',
           }}
         />
       ) : (

@@ -52,7 +52,7 @@ export function ShareChart({
           height={CHART_SIZE}
           accessibilityLabel={`${main.label}: ${percentage}`}
         />
-        <View style={[StyleSheet.absoluteFill, styles.centre]} aria-hidden>
+        <View style={[StyleSheet.absoluteFill, styles.center]} aria-hidden>
           <Text variant="title">{percentage}</Text>
         </View>
       </View>
@@ -66,5 +66,5 @@ export function ShareChart({
 
 const styles = StyleSheet.create({
   ring: {width: CHART_SIZE, height: CHART_SIZE},
-  centre: {alignItems: 'center', justifyContent: 'center'},
+  center: {alignItems: 'center', justifyContent: 'center'},
 });

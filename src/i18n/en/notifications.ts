@@ -5,7 +5,6 @@ export const notifications = {
   kinds: NOTIFICATION_TEXTS.en,
   unreadButton: 'Notifications, {{unreadCount}} unread',
   new: 'New',
-  sentAt: 'Sent {{time}}',
   formerUser: 'A former user',
   emptyTitle: 'Nothing new',
   emptyMessage: 'Reminders, messages and changes to your loans appear here.',

@@ -6,7 +6,6 @@ export const notifications: typeof en = {
   kinds: NOTIFICATION_TEXTS.ja,
   unreadButton: '通知、未読{{unreadCount}}件',
   new: '新着',
-  sentAt: '{{time}} に通知',
   formerUser: '退会したユーザー',
   emptyTitle: '新しい通知はありません',
   emptyMessage: 'リマインダー、メッセージ、貸出の変更がここに表示されます。',

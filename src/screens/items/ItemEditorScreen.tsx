@@ -1,4 +1,4 @@
-import {useLayoutEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/common/EmptyState';
 import {LoadingIndicator} from '../../components/common/LoadingIndicator';
@@ -8,21 +8,19 @@ import {ItemEditorForm} from '../../components/items/editor/ItemEditorForm';
 import {useGroup} from '../../hooks/useGroups';
 import {useItem} from '../../hooks/useItems';
 import type {ScreenProps} from '../../navigation/types';
+import {useScreenTitle} from '../../navigation/useScreenTitle';
 
 export default function ItemEditorScreen({
   route,
-  navigation,
 }: ScreenProps<'ItemEditor'>): ReactElement {
   const {t} = useTranslation();
   const {groupId, itemId, isbn} = route.params;
   const query = useItem(itemId);
   const item = query.data;
   const ownerGroup = useGroup(item?.ownerGroupId ?? groupId);
-  const title = t(
-    itemId ? 'items.editor.editTitle' : 'items.editor.createTitle',
+  useScreenTitle(
+    t(itemId ? 'items.editor.editTitle' : 'items.editor.createTitle'),
   );
-
-  useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
 
   if (ownerGroup && (!itemId || item?.canEdit)) {
     return (

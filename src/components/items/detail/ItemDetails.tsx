@@ -1,5 +1,5 @@
 import {hasPermission, type Item} from '@lendcrate/domain';
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useActiveGroup} from '../../../context/ActiveGroupContext';
 import {useGroup} from '../../../hooks/useGroups';
@@ -8,6 +8,7 @@ import {ItemFeedback} from '../../community/ItemFeedback';
 import {ItemCalendar} from '../../loans/ItemCalendar';
 import {ItemLoanActions} from '../../loans/ItemLoanActions';
 import {ItemAboutCard} from './ItemAboutCard';
+import {ItemAdminActions} from './ItemAdminActions';
 import {ItemSummaryCard} from './ItemSummaryCard';
 import {SharedItemCard} from './SharedItemCard';
 
@@ -22,6 +23,8 @@ export function ItemDetails({
   preferredGroupId,
 }: ItemDetailsProps): ReactElement {
   const isWideLayout = useIsWideLayout();
+  // The calendar and the feedback cost more than the rest, so the first paint omits them.
+  const hasMounted = useDeferredValue(true, false);
   const {activeGroup} = useActiveGroup();
   const groupId =
     [preferredGroupId, activeGroup?.id].find(
@@ -36,8 +39,9 @@ export function ItemDetails({
   const summary = <ItemSummaryCard item={item} group={group} />;
   const about = <ItemAboutCard item={item} groupId={groupId} />;
   const loanActions = isListed && <ItemLoanActions {...access} />;
-  const calendar = isListed && <ItemCalendar {...access} />;
-  const groupSections = group && (
+  const adminActions = <ItemAdminActions item={item} group={group} />;
+  const calendar = hasMounted && isListed && <ItemCalendar {...access} />;
+  const groupSections = hasMounted && group && (
     <>
       {group.id !== item.ownerGroupId &&
         hasPermission(group.role, 'manageItems') && (
@@ -56,6 +60,7 @@ export function ItemDetails({
       </View>
       <View style={styles.column}>
         {loanActions}
+        {adminActions}
         {calendar}
       </View>
     </View>
@@ -63,6 +68,7 @@ export function ItemDetails({
     <>
       {summary}
       {loanActions}
+      {adminActions}
       {about}
       {calendar}
       {groupSections}

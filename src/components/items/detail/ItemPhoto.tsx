@@ -38,7 +38,8 @@ export function ItemPhoto({url}: {url: string}): ReactElement | null {
 const useStyles = createThemedStyles(colors => ({
   frame: {
     width: '100%',
-    aspectRatio: 16 / 10,
+    aspectRatio: 4 / 3,
+    maxHeight: 400,
     overflow: 'hidden',
     borderRadius: radii.row,
     backgroundColor: colors.input,

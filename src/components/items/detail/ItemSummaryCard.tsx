@@ -2,10 +2,7 @@ import {hasPermission, type Group, type Item} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {layoutStyles} from '../../../theme';
-import {Button} from '../../common/Button';
-import {ButtonRow} from '../../common/ButtonRow';
 import {Callout} from '../../common/Callout';
 import {Card} from '../../common/Card';
 import {Text} from '../../common/Text';
@@ -26,12 +23,7 @@ export function ItemSummaryCard({
   group,
 }: ItemSummaryCardProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const isListed = item.archivedAt === null;
-  const adminParams = {
-    itemId: item.id,
-    groupId: item.canEdit || !group ? item.ownerGroupId : group.id,
-  };
 
   return (
     <Card>
@@ -50,7 +42,7 @@ export function ItemSummaryCard({
         )}
       </View>
       {isListed ? (
-        <View style={layoutStyles.wrappingRow}>
+        <View style={[layoutStyles.wrappingRow, layoutStyles.compactColumn]}>
           <AvailabilityBadge item={item} />
           <ItemPrice item={item} />
         </View>
@@ -61,29 +53,6 @@ export function ItemSummaryCard({
           message={t('items.errors.item_archived')}
           action={item.canEdit && <RestoreItemButton item={item} />}
         />
-      )}
-      {(item.canEdit ||
-        (isListed && hasPermission(group?.role, 'manageItems'))) && (
-        <ButtonRow>
-          {item.canEdit && (
-            <Button
-              variant="outlined"
-              compact
-              icon="edit"
-              title={t('common.edit')}
-              onPress={() => navigation.navigate('ItemEditor', adminParams)}
-            />
-          )}
-          {isListed && (
-            <Button
-              variant="outlined"
-              compact
-              icon="qr-code"
-              title={t('items.detail.printQr')}
-              onPress={() => navigation.navigate('PrintLabels', adminParams)}
-            />
-          )}
-        </ButtonRow>
       )}
     </Card>
   );

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {useHashtags} from '../../../hooks/useItems';
 import {Chip} from '../../common/Chip';
 import {FormTextField} from '../../common/FormTextField';
-import {ChipStrip} from '../ChipStrip';
+import {ChipStrip} from '../../common/ChipStrip';
 import type {ItemForm} from './itemFormSchema';
 
 const MAX_SUGGESTION_COUNT = 8;

@@ -48,6 +48,7 @@ export function FolderRow({
         icon="folder"
         title={name}
         subtitle={parentName && t('items.folders.inParent', {parentName})}
+        subtitleLineCount={1}
         trailing={
           <>
             <IconButton

@@ -6,7 +6,7 @@ import {layoutStyles, useIsWideLayout} from '../../theme';
 export function ChipStrip({
   label,
   children,
-}: PropsWithChildren<{label: string}>): ReactElement {
+}: PropsWithChildren<{label?: string}>): ReactElement {
   return useIsWideLayout() ? (
     <View role="group" aria-label={label} style={layoutStyles.wrappingRow}>
       {children}
