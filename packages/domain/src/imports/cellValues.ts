@@ -22,6 +22,10 @@ const FALSE_WORDS = new Set(
   ),
 );
 
+const MAX_TOTAL_LABEL_LENGTH = 40;
+const TOTAL_LABEL_PATTERN =
+  /^((grand|sub-?)?total(s|items|count|qty|quantity|cost|value)?|[総合小]?計|総合計|合計(数|数量|金額))(\(.*\))?:?$/;
+
 const MAX_QUOTED_LENGTH = 40;
 
 export function parseBooleanCell(text: string): ParseResult<boolean> {
@@ -56,7 +60,15 @@ export function checkFormulaError(text: string): ParseFailure | undefined {
 
 /** Matches the label of a totals row below a table. */
 export function isTotalLabel(text: string): boolean {
-  return /^((grand |sub-?)?totals?|合計|総計|小計|計):?$/i.test(text);
+  return (
+    text.length <= MAX_TOTAL_LABEL_LENGTH &&
+    TOTAL_LABEL_PATTERN.test(normalizeSearchText(text).replace(/\s/g, ''))
+  );
+}
+
+/** Matches text that stands for a missing value. */
+export function isPlaceholder(text: string): boolean {
+  return /^([-–—―－ー]{1,3}|n\/a|なし|無し)$/i.test(text);
 }
 
 /** Applies the rules that the field has in forms and in the JSON API. */

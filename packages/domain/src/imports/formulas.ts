@@ -13,12 +13,14 @@ export function unescapeFormula(text: string): string {
     : text;
 }
 
-/** Removes the `="…"` or leading apostrophe that makes a spreadsheet keep digits as text. */
+/** Removes the `="…"`, `[…]` or leading apostrophe that makes a spreadsheet keep digits as text. */
 export function unwrapTextLiteral(text: string): string {
-  return /^="(.*)"$/.exec(text)?.[1] ?? text.replace(/^'/, '');
+  return text.replace(/^="(.*)"$|^\[(.*)\]$|^'/, '$1$2');
 }
 
-/** Matches the text that a spreadsheet saves in place of a failed formula. */
+/** Matches the text that a spreadsheet saves in place of a failed formula. The workbook reader adds #UNCALCULATED!. */
 export function isFormulaError(text: string): boolean {
-  return /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!)$/.test(text);
+  return /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR|UNCALCULATED)!)$/.test(
+    text,
+  );
 }

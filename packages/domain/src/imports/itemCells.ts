@@ -5,6 +5,7 @@ import {itemSettingsSchema, type ItemSettings} from '../items/schemas';
 import {findPriceError} from '../payments/prices';
 import {
   checkFormulaError,
+  isPlaceholder,
   parseBooleanCell,
   parseIntegerCell,
   validateCellValue,
@@ -40,8 +41,15 @@ const BLANK_VALUES: Partial<ItemValues> = {
   userReturn: null,
 };
 
+/** Fields in which a placeholder counts as blank. Free text is kept as typed. */
+const PLACEHOLDER_FIELDS: ItemValueField[] = ['hashtags', 'isbn', 'folder'];
+
+/** Units that count single pieces. `2 boxes` and `2 dozen` stay errors. */
+const COUNT_UNIT_PATTERN = /([\d０-９])\s?(pcs?\.?|[個台冊本枚点脚])$/i;
+
 function parsePriceCell(text: string, currency: string): ParseResult<number> {
-  const result = /^(free|無料)$/i.test(text)
+  // Accounting formats write zero as `€ -`.
+  const result = /^(free|無料|\p{Sc}?\s*-\s*\p{Sc}?)$/iu.test(text)
     ? {value: 0}
     : parseMoney(text, currency);
   const error = findPriceError(result.value, currency);
@@ -62,10 +70,13 @@ function convertCell(
     case 'hashtags':
       return {value: [text.replace(/[,;、，；､]/g, ' ')]};
     case 'isbn':
-      // Goodreads writes a missing ISBN as `=""`.
+      // Goodreads writes a missing ISBN as `=""`, and LibraryThing as `[]`.
       return unwrapTextLiteral(text) ? parseIsbnCell(text) : {value: null};
-    case 'maxDays':
     case 'stock':
+      return parseIntegerCell(
+        unwrapTextLiteral(text).replace(COUNT_UNIT_PATTERN, '$1'),
+      );
+    case 'maxDays':
     case 'graceBefore':
     case 'graceAfter':
       return parseIntegerCell(unwrapTextLiteral(text));
@@ -87,7 +98,10 @@ export function parseItemCell(
   text: string,
   currency: string,
 ): ParseResult<ItemValue> {
-  if (text === '') {
+  if (
+    text === '' ||
+    (PLACEHOLDER_FIELDS.includes(field) && isPlaceholder(text))
+  ) {
     const value = BLANK_VALUES[field];
     return value === undefined
       ? createParseFailure('required', `${field} must not be blank`)

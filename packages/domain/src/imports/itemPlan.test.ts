@@ -60,6 +60,9 @@ describe('column mapping', () => {
       'name|Cost|Unit price|Price (€)|価格|Asset ID|No.',
       ['name', null, null, null, null, null, null],
     ],
+    ['品　名（必須）|数量（個）', ['name', 'stock']],
+    ['Item|Qty (on loan)|Qty (pcs)', ['name', null, 'stock']],
+    ['title|creators|ean_isbn13', ['name', 'author', 'isbn']],
     ['Title|Name', [null, 'name']],
     ['Title|Item name', ['name', null]],
     ['name|name', ['name', null]],
@@ -99,6 +102,35 @@ describe('column mapping', () => {
         },
       }),
     );
+  });
+
+  it('ignores an ID column without a UUID, unless it is mapped or headed exactly id', () => {
+    const lines = ['ID|Asset name', '17|Lamp'];
+    expect(listFields(lines)).toEqual([null, 'name']);
+    expect(listFields(lines, {columnMapping: {ID: 'id'}})).toEqual([
+      'id',
+      'name',
+    ]);
+    expect(listFields([...lines, `${tripod.id}|Tripod`])).toEqual([
+      'id',
+      'name',
+    ]);
+    expect(listFields(['id|name', '17|Lamp'])).toEqual(['id', 'name']);
+  });
+
+  it('does not select a data row that holds one synonym as the header', () => {
+    expect(() =>
+      buildTable([
+        'Bezeichnung|Menge|Art',
+        'Kamera|1|Equipment',
+        'Beamer|1|Technik',
+      ]),
+    ).toThrow('No column maps');
+    expect(listFields(['Stocktake', 'Equipment|2026|2027'])).toEqual([
+      'name',
+      null,
+      null,
+    ]);
   });
 
   it('reads every row as data when hasHeader is false', () => {
@@ -142,6 +174,15 @@ describe('new rows', () => {
     ['isbn', '9780306406157.0', '9780306406157'],
     ['isbn', '9.780306406157E+12', '9780306406157'],
     ['isbn', '=""', null],
+    ['isbn', '[0306406152]', '0306406152'],
+    ['isbn', '[]', null],
+    ['isbn', 'なし', null],
+    ['folder', 'N/A', null],
+    ['hashtags', '-', []],
+    ['price', '€ -', null],
+    ['description', '-', '-'],
+    ['stock', '１２台', 12],
+    ['stock', '4 pcs', 4],
   ])('parses %s %j', (field, text, expectedValue) => {
     expect(
       planLines(`name|${field}`, `Lamp|${text}`).creates[0].values[field],
@@ -153,11 +194,14 @@ describe('new rows', () => {
     ['stock', '1000001', 'too_big'],
     ['stock', '2.5', 'invalid_integer'],
     ['stock', 'two', 'invalid_number'],
+    ['stock', '2 boxes', 'invalid_number'],
+    ['stock', '-', 'invalid_number'],
     ['maxDays', '366', 'too_big'],
     ['maxDays', '2024-05-03', 'invalid_number'],
     ['hourly', 'maybe', 'invalid_boolean'],
     ['price', '1,234', 'ambiguous_number'],
     ['price', '0.49', 'price_below_minimum'],
+    ['price', 'n/a', 'invalid_number'],
     ['price', '$5', 'currency_mismatch'],
     ['author', '#N/A', 'formula_error'],
     ['folder', 'a/b/c/d/e/f/g/h/i/j/k', 'too_many'],
@@ -193,6 +237,30 @@ describe('new rows', () => {
         {rowNumber: 4, column: 'name', code: 'required'},
       ],
     });
+  });
+
+  it.each([
+    ['小　計', 1],
+    ['合計：', 1],
+    ['TOTAL ITEMS', 1],
+    ['Total (5 items)', 1],
+    ['Total station', 0],
+    ['時計', 0],
+  ])('counts the name %s as %i totals rows', (name, expectedCount) => {
+    expect(planLines('name', name).rowErrors).toHaveLength(expectedCount);
+  });
+
+  it('replaces ditto marks with the value above, except in an export', () => {
+    expect(
+      planLines('品名|分類', 'ボール|体育', 'ネット|〃', '〃|同上').creates,
+    ).toMatchObject([
+      {values: {name: 'ボール', folder: '体育'}},
+      {values: {name: 'ネット', folder: '体育'}},
+      {values: {name: 'ネット', folder: '体育'}},
+    ]);
+    expect(
+      planLines('id|name', '|ボール', '|同上').creates[1].values.name,
+    ).toBe('同上');
   });
 
   it('rejects a shifted row and a totals row', () => {

@@ -66,7 +66,7 @@ const importFieldSchema = z.enum([
   ...CARD_IMPORT_FIELDS,
 ]);
 
-export const importLayoutSchema = z.object({
+const importLayoutSchema = z.object({
   /** The sheets that hold values; empty for a CSV file. */
   sheetNames: z.array(z.string()),
   sheetName: z.string().nullable(),
@@ -86,7 +86,7 @@ export type ImportLayout = z.output<typeof importLayoutSchema>;
 export type ImportColumn = ImportLayout['columns'][number];
 
 /** The first error of a skipped row. */
-export const rowErrorSchema = z.object({
+const rowErrorSchema = z.object({
   rowNumber: z.int(),
   /** Null for an error of the whole row. */
   column: importFieldSchema.nullable(),

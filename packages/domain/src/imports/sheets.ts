@@ -33,6 +33,14 @@ export function normalizeLineBreaks(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
+/** Matches a row that holds a number and is no wider than a row above it. */
+function isDataRow(values: string[], precedingRows: string[][]): boolean {
+  return (
+    values.some(value => /^[\d.,]+$/.test(value)) &&
+    precedingRows.some(({length}) => length >= values.length)
+  );
+}
+
 /** The header is the leading row that names the most fields. Ties go to the row with the most values, then to the first. */
 export function findHeaderRow<Field extends ImportField>(
   rows: SheetRow[],
@@ -40,16 +48,23 @@ export function findHeaderRow<Field extends ImportField>(
   columnMapping?: ColumnMapping<Field>,
 ): HeaderMatch {
   const overrides = indexColumnMapping(columnMapping);
-  const [match = {rowIndex: 0, matchCount: 0}] = rows
+  const leadingRows = rows
     .slice(0, IMPORT_LIMITS.headerSearchRowCount)
-    .map(({cells}, rowIndex) => {
-      const values = cells.filter(cell => cell !== '');
-      const matches = values.flatMap(cell =>
-        overrides.has(cell) ? cell : (findHeaderField(cell, format) ?? []),
+    .map(({cells}) => cells.filter(cell => cell !== ''));
+  const [match = {rowIndex: 0, matchCount: 0}] = leadingRows
+    .map((values, rowIndex) => {
+      const {size} = new Set(
+        values.flatMap(cell =>
+          overrides.has(cell) ? cell : (findHeaderField(cell, format) ?? []),
+        ),
       );
       return {
         rowIndex,
-        matchCount: new Set(matches).size,
+        // One value of a data row, such as the category `Equipment`, can be a synonym.
+        matchCount:
+          size === 1 && isDataRow(values, leadingRows.slice(0, rowIndex))
+            ? 0
+            : size,
         valueCount: values.length,
       };
     })
@@ -61,7 +76,16 @@ export function findHeaderRow<Field extends ImportField>(
   return match;
 }
 
-/** Without sheetName, selects the first sheet with a recognised header, or else the first that is not empty. */
+function hasIdentifyingColumn(
+  {rows}: Sheet,
+  format: TableFormat<ImportField>,
+): boolean {
+  const headers = rows[findHeaderRow(rows, format).rowIndex]?.cells ?? [];
+  const fields = headers.map(header => findHeaderField(header, format));
+  return format.identifyingFields.some(field => fields.includes(field));
+}
+
+/** Without sheetName, selects the first sheet with an identifying column, or else the first that is not empty. */
 export function selectSheet(
   sheets: Sheet[],
   format: TableFormat<ImportField>,
@@ -79,7 +103,7 @@ export function selectSheet(
     );
   }
   const sheet =
-    candidates.find(({rows}) => findHeaderRow(rows, format).matchCount > 0) ??
+    candidates.find(candidate => hasIdentifyingColumn(candidate, format)) ??
     candidates.find(({rows}) => rows.length > 0);
   if (!sheet) {
     throw new DomainError('empty_file', 'The file or sheet holds no values');

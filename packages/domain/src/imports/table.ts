@@ -24,6 +24,9 @@ export interface ImportTable<Field extends ImportField> {
 }
 
 const MAX_SAMPLE_LENGTH = 80;
+const DITTO_MARKS = new Set<string | undefined>(['〃', '同上']);
+/** Bounds the text that a small file of ditto marks expands to. */
+const MAX_DITTO_VALUE_LENGTH = 120;
 
 function countColumns(rows: SheetRow[]): number {
   return rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
@@ -40,6 +43,24 @@ function isSameRow(first: SheetRow, second: SheetRow): boolean {
     first.cells.length === second.cells.length &&
     first.cells.every((cell, index) => cell === second.cells[index])
   );
+}
+
+/** Replaces each ditto mark in the columns with the value above it. */
+function resolveDittoMarks(
+  rows: SheetRow[],
+  columnIndexes: Iterable<number>,
+): void {
+  for (const columnIndex of columnIndexes) {
+    rows.forEach(({cells}, rowIndex) => {
+      const previousValue = rows[rowIndex - 1]?.cells[columnIndex] ?? '';
+      if (
+        DITTO_MARKS.has(cells[columnIndex]) &&
+        previousValue.length <= MAX_DITTO_VALUE_LENGTH
+      ) {
+        cells[columnIndex] = previousValue;
+      }
+    });
+  }
 }
 
 /**
@@ -65,7 +86,15 @@ export function readTable<Field extends ImportField>(
     headerRow?.cells ?? [],
     countColumns(headerRow ? [headerRow] : rows),
   );
-  const columnIndexes = mapColumns(headers, format, columnMapping);
+  const unrelatedHeaders = headers.filter((header, columnIndex) =>
+    format.isUnrelatedColumn?.(header, () =>
+      rows.map(({cells}) => cells[columnIndex] ?? ''),
+    ),
+  );
+  const columnIndexes = mapColumns(headers, format, {
+    ...Object.fromEntries(unrelatedHeaders.map(header => [header, null])),
+    ...columnMapping,
+  });
   const fieldsByIndex = new Map(
     [...columnIndexes].map(([field, columnIndex]) => [columnIndex, field]),
   );
@@ -104,6 +133,10 @@ export function readTable<Field extends ImportField>(
       `No column maps to ${format.identifyingFields.join(' or ')}; rename a header or send columnMapping`,
       {details: {layout}},
     );
+  }
+  // An export holds stored text, in which a ditto mark is literal.
+  if (!headers.includes('id')) {
+    resolveDittoMarks(rows, columnIndexes.values());
   }
   return {headers, columnIndexes, identifyingIndexes, rows, layout};
 }

@@ -57,7 +57,7 @@ export const itemSettingsSchema = z.object({
 export type ItemSettings = z.output<typeof itemSettingsSchema>;
 
 /** Inclusive dates in the owner group's time zone. */
-export const blockedDatesSchema = z
+const blockedDatesSchema = z
   .object({startDate: dateSchema, endDate: dateSchema})
   .refine(range => range.startDate <= range.endDate, {
     path: ['endDate'],

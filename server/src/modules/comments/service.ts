@@ -14,6 +14,7 @@ import {
 import type {ServiceContext} from '../../core/context';
 import {buildPage} from '../../database/pagination';
 import {requireItemAccess} from '../items/access';
+import {requireFeedbackAccess} from '../posts/feedbackAccess';
 import {
   convertPostFields,
   getPostSortKeys,
@@ -39,10 +40,7 @@ export async function listComments(
   itemId: string,
   query: FeedbackQuery,
 ): Promise<Page<Comment>> {
-  await requireItemAccess(context, caller, itemId, {
-    groupId: query.groupId,
-    includeArchived: true,
-  });
+  await requireFeedbackAccess(context, caller, itemId, query.groupId);
   const rows = await queries.selectCommentPage(context.db, itemId, query);
   return buildPage(rows, query.limit, getPostSortKeys, row =>
     convertComment(row, caller),

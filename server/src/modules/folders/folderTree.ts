@@ -77,7 +77,7 @@ export class FolderTree {
     );
   }
 
-  /** Returns the row to insert. Throws 409 when the group has no room for it. */
+  /** Returns the row to insert. Throws 409 when the group has FOLDER_LIMITS.countPerGroup folders. */
   addFolder(parentId: string | null, name: string): FolderRow {
     const maximum = FOLDER_LIMITS.countPerGroup;
     if (this.rowsById.size >= maximum) {

@@ -8,7 +8,7 @@ import {
 import type {ServiceContext} from '../../core/context';
 import {lockGroup} from '../groups/groupRowService';
 import type {GroupRow} from '../groups/tables';
-import {lockItemRows, selectItems, type ItemWithGroups} from './itemQueries';
+import {lockItemRow, selectItem, type ItemWithGroups} from './itemQueries';
 
 export type {ItemWithGroups};
 
@@ -40,7 +40,7 @@ export async function requireItemAccess(
   itemId: string,
   options: ItemAccessOptions = {},
 ): Promise<ItemAccess> {
-  const [item] = await selectItems(db, [itemId]);
+  const item = await selectItem(db, itemId);
   return requireFound(
     item && findItemAccess(caller, item, options),
     `itemId ${itemId}`,
@@ -69,21 +69,13 @@ export function findItemAccess<Item extends AccessFields>(
   return undefined;
 }
 
-/** Locks in id order. The read is a second statement, because one that waited for a lock keeps its old snapshot. */
-export async function lockItems(
-  {db}: ServiceContext,
-  itemIds: readonly string[],
-): Promise<ItemWithGroups[]> {
-  await lockItemRows(db, itemIds);
-  return selectItems(db, itemIds);
-}
-
+/** The read is a second statement, because one that waited for a lock keeps its old snapshot. */
 export async function lockItem(
-  context: ServiceContext,
+  {db}: ServiceContext,
   itemId: string,
 ): Promise<ItemWithGroups> {
-  const [item] = await lockItems(context, [itemId]);
-  return requireFound(item, `itemId ${itemId}`);
+  await lockItemRow(db, itemId);
+  return requireFound(await selectItem(db, itemId), `itemId ${itemId}`);
 }
 
 /** Throws 403 unless the caller is an admin of one of groupIds. The caller must already have access to the item. */

@@ -64,7 +64,6 @@ export async function createItems(
       groupId: ownerGroup.id,
       folderId,
       item: {
-        ...settings,
         // The id breaks ties in createdAt, so a batch keeps its order in lists and exports.
         id: generateOrderedId(),
         ownerGroupId: ownerGroup.id,
@@ -76,6 +75,8 @@ export async function createItems(
         createdAt,
         createdBy: actorId,
         archivedAt: null,
+        // Last, because on Node 20 a key added after a spread gives every object its own hidden class.
+        ...settings,
       },
     }),
   );
@@ -134,7 +135,7 @@ export async function updateItems(
   const results = updates
     .map(({item, changes}) =>
       applyChanges(
-        {...item, folderId: folderIdsByItemId.get(item.id)},
+        {folderId: folderIdsByItemId.get(item.id), ...item},
         changes,
         ownerGroup.currency,
       ),

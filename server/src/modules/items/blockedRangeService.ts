@@ -187,7 +187,7 @@ export async function replaceBlockedRanges(
   return addedDates.map(dates => buildReduction(item, dates));
 }
 
-/** The first date that is worth blocking for an item of groupId. */
+/** The current date in the timeZone of groupId. */
 export async function getGroupToday(
   context: ServiceContext,
   groupId: string,

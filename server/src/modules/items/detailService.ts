@@ -84,7 +84,9 @@ export async function getItemByCode(
   qrCode: string,
 ): Promise<Item> {
   const itemId = await queries.selectItemIdByCode(context.db, qrCode);
-  const [item] = itemId ? await queries.selectItems(context.db, [itemId]) : [];
+  const item = itemId
+    ? await queries.selectItem(context.db, itemId)
+    : undefined;
   const access =
     item && findItemAccess(caller, item, {qrCode, includeArchived: true});
   return buildItem(context, caller, requireFound(access, 'qrCode').item);

@@ -39,7 +39,7 @@ function buildCountedRow({item, groupId}: ItemGroupEntry): CountedRow {
   };
 }
 
-export function buildItemGroupRow({
+function buildItemGroupRow({
   item,
   groupId,
   folderId,

@@ -20,7 +20,7 @@ export interface ItemWithGroups extends ItemRow {
   groupIds: string[];
 }
 
-const selectByIds = definePreparedQuery('select_items_with_groups', db =>
+const selectById = definePreparedQuery('select_item_with_groups', db =>
   db
     .select({
       ...getTableColumns(items),
@@ -35,27 +35,22 @@ const selectByIds = definePreparedQuery('select_items_with_groups', db =>
     })
     .from(items)
     .innerJoin(groups, eq(groups.id, items.ownerGroupId))
-    .where(sql`${items.id} = any(${sql.placeholder('itemIds')})`)
-    .orderBy(items.id),
+    .where(eq(items.id, sql.placeholder('itemId'))),
 );
 
-export async function selectItems(
+export async function selectItem(
   db: Database,
-  itemIds: readonly string[],
-): Promise<ItemWithGroups[]> {
-  const rows = await selectByIds(db, {itemIds});
-  return rows.map(row => ({...row, groupIds: row.groups.map(({id}) => id)}));
+  itemId: string,
+): Promise<ItemWithGroups | undefined> {
+  const [row] = await selectById(db, {itemId});
+  return row && {groupIds: row.groups.map(({id}) => id), ...row};
 }
 
-export async function lockItemRows(
-  db: Database,
-  itemIds: readonly string[],
-): Promise<void> {
+export async function lockItemRow(db: Database, itemId: string): Promise<void> {
   await db
     .select({id: items.id})
     .from(items)
-    .where(sql`${items.id} = any(${sql.param(itemIds)})`)
-    .orderBy(items.id)
+    .where(eq(items.id, itemId))
     .for('no key update');
 }
 

@@ -16,6 +16,7 @@ import type {ServiceContext} from '../../core/context';
 import {buildPage} from '../../database/pagination';
 import {lockActiveUser} from '../accounts/userService';
 import {requireItemAccess} from '../items/access';
+import {requireFeedbackAccess} from '../posts/feedbackAccess';
 import {
   convertPostFields,
   getPostSortKeys,
@@ -45,10 +46,7 @@ export async function listReviews(
   itemId: string,
   query: FeedbackQuery,
 ): Promise<Page<Review>> {
-  await requireItemAccess(context, caller, itemId, {
-    groupId: query.groupId,
-    includeArchived: true,
-  });
+  await requireFeedbackAccess(context, caller, itemId, query.groupId);
   const rows = await queries.selectReviewPage(context.db, itemId, query);
   return buildPage(rows, query.limit, getPostSortKeys, row =>
     convertReview(row, caller),
@@ -62,10 +60,7 @@ export async function getReviewSummary(
   groupId: string,
 ): Promise<ReviewSummary> {
   const {db} = context;
-  const {item} = await requireItemAccess(context, caller, itemId, {
-    groupId,
-    includeArchived: true,
-  });
+  const {item} = await requireFeedbackAccess(context, caller, itemId, groupId);
   const ownReview = await queries.selectReviewByAuthor(
     db,
     itemId,

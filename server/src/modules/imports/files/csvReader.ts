@@ -19,6 +19,8 @@ import {
 const DELIMITERS = [',', ';', '\t'];
 const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROW_COUNT = 200;
+/** A row with a quote that spans a whole chunk counts as unclosed. */
+const CHUNK_LENGTH = 512 * 1024;
 /** Excel reads this first line as the delimiter and does not show it as a row. */
 const DELIMITER_DECLARATION = /^"?sep=([,;\t])"?\n/i;
 
@@ -67,7 +69,8 @@ function trimAndCheckSize(text: string): string {
         lastValueIndex = index;
     }
   }
-  return text.slice(0, lastValueIndex + 1);
+  // papaparse accepts spaces after a closing quote everywhere except at the end of its input.
+  return text.slice(0, lastValueIndex + 1).replace(/" +$/, '"');
 }
 
 function parseSample(
@@ -121,29 +124,42 @@ function includeTrailingSpace(text: string, delimiter: string): string {
   return isSpaced ? spacedDelimiter : delimiter;
 }
 
+function createQuoteError(rowNumber: number): DomainError {
+  return new DomainError(
+    'invalid_quotes',
+    `Row ${rowNumber} has an unclosed or misplaced quote`,
+    {details: {rowNumber}},
+  );
+}
+
+/** Parses in chunks, because papaparse stores an error for every misplaced quote until its row ends. */
 function parseRows(text: string, delimiter: string): SheetRow[] {
   const rows: SheetRow[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(text, {
+  const config = {
     delimiter,
-    newline: '\n',
-    // Fast mode splits the whole text before the first step.
-    fastMode: false,
-    step: ({data, errors: [error]}, parser) => {
-      rowNumber++;
-      if (error) {
-        throw new DomainError(
-          'invalid_quotes',
-          `Row ${rowNumber} has an unclosed or misplaced quote: ${error.message}`,
-          {details: {rowNumber}},
-        );
+    newline: '\n' as const,
+    chunkSize: CHUNK_LENGTH,
+    chunk(
+      {data, errors, meta}: Papa.ParseResult<string[]>,
+      parser: Papa.Parser,
+    ): void {
+      if (data.length === 0 && text.includes('"', meta.cursor)) {
+        throw createQuoteError(rowNumber + 1);
       }
-      const row = createSheetRow(rowNumber, data);
-      if (row && rows.push(row) === MAX_READ_ROW_COUNT) {
-        parser.abort();
+      for (const [rowIndex, values] of data.entries()) {
+        rowNumber++;
+        if (errors[0]?.row === rowIndex) {
+          throw createQuoteError(rowNumber);
+        }
+        const row = createSheetRow(rowNumber, values);
+        if (row && rows.push(row) === MAX_READ_ROW_COUNT) {
+          return parser.abort();
+        }
       }
     },
-  });
+  };
+  Papa.parse<string[]>(text, config);
   return rows;
 }
 

@@ -112,6 +112,20 @@ describe('CSV files', () => {
     });
   });
 
+  it('reads quoted cells across chunks, and reports a later quote error in its row', async () => {
+    const text = 'A "long",\nname '.repeat(5).trim();
+    const content = `name${`\n"${text.replaceAll('"', '""')}" `.repeat(15_000)}\n`;
+    expect(await readRows(content)).toEqual(
+      Array.from({length: 15_000}, (_, index) => [index + 2, text]),
+    );
+    for (const lastRow of ['"a" b"\nc', '"a" b'.repeat(3_000_000)]) {
+      await expect(readRows(content + lastRow)).rejects.toMatchObject({
+        code: 'invalid_quotes',
+        details: {rowNumber: 15_002},
+      });
+    }
+  });
+
   it('rejects Shift_JIS bytes that are decoded as windows-1252', async () => {
     await expect(
       readRows(readSample('items_shift_jis.csv'), {encoding: 'windows-1252'}),
@@ -129,13 +143,13 @@ describe('CSV files', () => {
 
 describe('workbooks', () => {
   const workbook = buildWorkbook({
-    Instructions: [['Fill in the next sheet']],
+    Instructions: [['Notes'], ['Fill in the next sheet']],
     Empty: [],
     Film: [['name'], ['Tripod']],
     Books: [[], ['title'], ['Handbook']],
   });
 
-  it('selects the first sheet with a recognised header, or the named sheet', async () => {
+  it('selects the first sheet with an identifying column, or the named sheet', async () => {
     expect((await readItemTable(workbook)).layout).toMatchObject({
       sheetName: 'Film',
       sheetNames: ['Instructions', 'Film', 'Books'],
@@ -160,29 +174,36 @@ describe('workbooks', () => {
     ]);
   });
 
-  it('reads a date as a date and not as its serial number', async () => {
-    const dateWorkbook = buildWorkbook(
-      {
-        Items: `${buildRowsXml([['name']])}<row r="2"><c r="A2" s="0"><v>45415</v></c></row>`,
-      },
-      {
-        'xl/styles.xml':
-          '<styleSheet><cellXfs><xf numFmtId="14"/></cellXfs></styleSheet>',
-      },
-    );
-    expect(await readRows(dateWorkbook)).toEqual([[2, '2024-05-03']]);
-  });
+  it.each([
+    [45415, '2024-05-03'],
+    [45415.42361111111, '2024-05-03 10:10'],
+    [0.4375, '10:30'],
+  ])(
+    'reads the date serial number %d as %s',
+    async (serialNumber, expectedText) => {
+      const dateWorkbook = buildWorkbook(
+        {
+          Items: `${buildRowsXml([['name']])}<row r="2"><c r="A2" s="0"><v>${serialNumber}</v></c></row>`,
+        },
+        {
+          'xl/styles.xml':
+            '<styleSheet><cellXfs><xf numFmtId="14"/></cellXfs></styleSheet>',
+        },
+      );
+      expect(await readRows(dateWorkbook)).toEqual([[2, expectedText]]);
+    },
+  );
 
-  it('reads a formula error as its text and not as a blank cell', async () => {
-    const errorRowXml = '<row r="3"><c r="A3" t="e"><v>#N/A</v></c></row>';
-    const rows = await readRows(
-      buildWorkbook({
-        Items: buildRowsXml([['name'], ['Tripod']]) + errorRowXml,
-      }),
-    );
-    expect(rows).toEqual([
-      [2, 'Tripod'],
-      [3, '#N/A'],
+  it.each([
+    ['<c r="B2" t="e"><v>#N/A</v></c>', '#N/A'],
+    ['<c r="B2"><f>1+1</f><v /></c>', '#UNCALCULATED!'],
+    ['<c r="B2"><f>1+1</f></c>', '#UNCALCULATED!'],
+    ['<c r="B2" t="str"><f>""</f><v></v></c>', ''],
+    ['<c r="B2"><f>1+1</f><v>2</v></c>', '2'],
+  ])('reads the formula cell %s as %j', async (cellXml, expectedText) => {
+    const rowsXml = `${buildRowsXml([['name', 'stock']])}<row r="2"><c r="A2"><v>1984</v></c>${cellXml}</row>`;
+    expect(await readRows(buildWorkbook({Items: rowsXml}))).toEqual([
+      [2, '1984', expectedText],
     ]);
   });
 });

@@ -20,14 +20,25 @@ setInterval(() => {
   }
 }, 20).unref();
 
-/** Retypes error cells such as #N/A as text, because the reader would return them as empty. */
+/** A formula without a saved value, as scripts write it. With t="str", an empty value is its result. */
+const UNCALCULATED_CELL_PATTERN =
+  /<c (r="\w+")(?![^<>]* t="str")[^<>]*><f\b[^<>]*(?:\/>|>[^<]*<\/f>)(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+
+/** Retypes error cells such as #N/A, and uncalculated formulas, as text, because the reader would return them as empty. */
 function retypeErrorCells(zipBytes) {
   const entries = unzipSync(zipBytes);
   for (const path of Object.keys(entries).filter(name =>
     name.includes('worksheets/'),
   )) {
     const xml = new TextDecoder().decode(entries[path]);
-    entries[path] = Buffer.from(xml.replaceAll(' t="e"', ' t="str"'));
+    entries[path] = Buffer.from(
+      xml
+        .replace(
+          UNCALCULATED_CELL_PATTERN,
+          '<c $1 t="e"><v>#UNCALCULATED!</v></c>',
+        )
+        .replaceAll(' t="e"', ' t="str"'),
+    );
   }
   return zipSync(entries, {level: 0});
 }

@@ -66,10 +66,22 @@ async function runWorker(
   }
 }
 
+/** Omits a time of 00:00, and the date of a time-only cell, which is day 0 of the workbook's calendar. */
+function formatDateCell(date: Date): string {
+  // toJSON returns null for a number that is outside the range of dates.
+  const timestamp: string | null = new Date(
+    Math.round(date.getTime() / 1000) * 1000,
+  ).toJSON();
+  return (
+    timestamp
+      ?.replace(/^1899-12-30T|(T00:00:00|:00)?\.000Z$/g, '')
+      .replace('T', ' ') ?? '#VALUE!'
+  );
+}
+
 function formatCellValue(value: CellValue): string {
   if (value instanceof Date) {
-    // toJSON returns null for a number that is outside the range of dates.
-    return value.toJSON()?.replace('T00:00:00.000Z', '') ?? '#VALUE!';
+    return formatDateCell(value);
   }
   return typeof value === 'number'
     ? String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)))

@@ -13,7 +13,8 @@ export interface ZipInspection {
 const MAX_ENTRY_COUNT = 25_000;
 /** Longer than any match of the patterns, so that none is lost between chunks. */
 const CHUNK_OVERLAP_LENGTH = 200;
-const ERROR_CELL_PATTERN = / t="e"/;
+/** An error value, or a formula that may lack a saved value. */
+const ERROR_CELL_PATTERN = / t="e"|<\/f>(<v ?\/>|<v><\/v>)?<\/c>/;
 /** A value at or beyond AAA1, AA100000 or A1000000. The reader would pad every row up to it. */
 const DISTANT_CELL_PATTERN =
   /<c r="([A-Z]{3}\d{1,7}|[A-Z]{2}\d{6,7}|[A-Z]\d{7})"[^<>/]{0,80}><(v|is|f)\b/;
