@@ -1,9 +1,13 @@
+import {createRequire} from 'node:module';
 import {requireSuccess} from '../../dev/apiClient';
-import {en} from '../../src/i18n/en';
-import {routeNames, routes} from '../../src/navigation/routes';
 import {createPaidFixture} from '../support/payments';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {listOverflowingText, waitUntilLoaded} from './layout';
+
+// Playwright compiles src/ as CommonJS, whose named exports an ES module cannot import.
+const require = createRequire(import.meta.url);
+const {en} = require('../../src/i18n/en');
+const {routeNames, routes} = require('../../src/navigation/routes');
 
 /** The routes that a browser replaces with another one. */
 const redirectTargets = {ServerAddress: 'Home', ItemCode: 'ItemDetail'};

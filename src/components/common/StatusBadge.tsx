@@ -25,7 +25,7 @@ export function StatusBadge({
   const colors = useColors();
   const {foreground, background} = toneColors[tone];
   return (
-    <View style={layoutStyles.row}>
+    <View style={styles.container}>
       <View style={[styles.badge, {backgroundColor: colors[background]}]}>
         {icon && <Icon name={icon} size={14} color={foreground} />}
         <Text
@@ -41,6 +41,7 @@ export function StatusBadge({
 }
 
 const styles = StyleSheet.create({
+  container: {flexDirection: 'row', maxWidth: '100%'},
   badge: {
     flexShrink: 1,
     flexDirection: 'row',
