@@ -441,6 +441,7 @@ CREATE INDEX "reservations_borrower_created" ON "reservations" USING btree ("bor
 CREATE INDEX "reservations_borrower_status" ON "reservations" USING btree ("borrower_id","status","sort_at","id");--> statement-breakpoint
 CREATE INDEX "reservations_group_status" ON "reservations" USING btree ("group_id","status","sort_at","id");--> statement-breakpoint
 CREATE INDEX "reservations_owner_group_status" ON "reservations" USING btree ("owner_group_id","status","sort_at","id") WHERE owner_group_id <> group_id;--> statement-breakpoint
+CREATE INDEX "reservations_usage" ON "reservations" USING btree ("group_id","picked_up_at","item_id","end_at","returned_at") WHERE picked_up_at is not null;--> statement-breakpoint
 CREATE INDEX "reservations_expiry" ON "reservations" USING btree ("status","end_at") WHERE status in ('reserved', 'on_loan');--> statement-breakpoint
 CREATE INDEX "reservations_payment_deadline" ON "reservations" USING btree ("payment_deadline") WHERE status = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "reservations_batch" ON "reservations" USING btree ("batch_id") WHERE batch_id is not null;--> statement-breakpoint

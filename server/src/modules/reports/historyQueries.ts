@@ -13,8 +13,25 @@ export interface HistorySection {
   isShared: boolean;
 }
 
+const historyColumns = {
+  id: reservations.id,
+  qty: reservations.qty,
+  status: reservations.status,
+  startAt: reservations.startAt,
+  endAt: reservations.endAt,
+  isHourly: reservations.isHourly,
+  timeZone: reservations.timeZone,
+  pickedUpAt: reservations.pickedUpAt,
+  returnedAt: reservations.returnedAt,
+  cancelReason: reservations.cancelReason,
+  fee: reservations.fee,
+  currency: reservations.currency,
+  conditionNote: reservations.conditionNote,
+  sortAt: reservations.sortAt,
+};
+
 export interface HistoryRow {
-  reservation: ReservationRow;
+  reservation: Pick<ReservationRow, keyof typeof historyColumns>;
   itemName: string;
   borrowerName: string;
 }
@@ -22,12 +39,12 @@ export interface HistoryRow {
 export function selectHistoryBatch(
   db: Database,
   {groupId, status, isShared}: HistorySection,
-  after: ReservationRow | undefined,
+  after: HistoryRow['reservation'] | undefined,
   limit: number,
 ): Promise<HistoryRow[]> {
   return db
     .select({
-      reservation: reservations,
+      reservation: historyColumns,
       itemName: items.name,
       borrowerName: buildActorNameSql(reservations.borrowerId),
     })

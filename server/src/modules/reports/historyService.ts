@@ -1,4 +1,8 @@
-import {formatMajorUnits, RESERVATION_STATUSES} from '@lendcrate/domain';
+import {
+  formatMajorUnits,
+  OPEN_STATUSES,
+  RESERVATION_STATUSES,
+} from '@lendcrate/domain';
 import type {ServiceContext} from '../../core/context';
 import type {CsvDownload, CsvRow} from '../../http/csvResponse';
 import {getLocalPeriod} from '../reservations/service';
@@ -80,10 +84,8 @@ async function* generateBatches(
       yield rows
         .filter(({reservation}) => !exportedOpenIds.has(reservation.id))
         .map(convertHistoryRow);
-      for (const {reservation} of rows.filter(
-        row => !row.reservation.closedAt,
-      )) {
-        exportedOpenIds.add(reservation.id);
+      if (OPEN_STATUSES.includes(section.status)) {
+        rows.forEach(({reservation}) => exportedOpenIds.add(reservation.id));
       }
     } while (rows.length === BATCH_SIZE);
   }

@@ -3,7 +3,7 @@ import {
   type ReportItem,
   type UsageReport,
 } from '@lendcrate/domain';
-import {and, asc, count, eq, not, sql} from 'drizzle-orm';
+import {and, asc, count, eq, not, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
 import {itemGroups, items} from '../items/tables';
 import {formatStatusList} from '../reservations/tables';
@@ -21,13 +21,20 @@ type MonthTotals = {
   lateCount: number;
 };
 
-function buildScopeCondition({
-  groupId,
-  monthBoundaries,
-}: ReportScope): ReturnType<typeof sql> {
-  return sql`
-    (group_id = ${groupId} or (owner_group_id = ${groupId} and owner_group_id <> group_id))
-    and picked_up_at >= ${monthBoundaries[0]} and picked_up_at < ${monthBoundaries.at(-1)}`;
+/**
+ * The group's own loans, then those of its items through other groups. The nullif term
+ * is redundant: without it the planner expects most rows to match, and scans the table.
+ */
+function buildLoansSql({groupId, monthBoundaries}: ReportScope): SQL {
+  const periodLoans = sql`
+    select item_id, picked_up_at, end_at, returned_at from reservations
+    where picked_up_at >= ${monthBoundaries[0]} and picked_up_at < ${monthBoundaries.at(-1)}`;
+  return sql`(
+    ${periodLoans} and group_id = ${groupId}
+    union all
+    ${periodLoans} and owner_group_id = ${groupId} and owner_group_id <> group_id
+      and nullif(owner_group_id, group_id) = ${groupId}
+  ) loans`;
 }
 
 export async function selectMonthTotals(
@@ -40,8 +47,7 @@ export async function selectMonthTotals(
       count(*)::int as "loanCount",
       count(*) filter (where returned_at <= end_at)::int as "onTimeCount",
       count(*) filter (where coalesce(returned_at, ${now}) > end_at)::int as "lateCount"
-    from reservations
-    where ${buildScopeCondition(scope)}
+    from ${buildLoansSql(scope)}
     group by 1`);
   return rows;
 }
@@ -55,8 +61,7 @@ export async function selectMostBorrowed(
     select items.id, items.name, ranked."loanCount"
     from (
       select item_id, count(*)::int as "loanCount"
-      from reservations
-      where ${buildScopeCondition(scope)}
+      from ${buildLoansSql(scope)}
       group by item_id
       order by 2 desc, item_id
       limit ${limit}

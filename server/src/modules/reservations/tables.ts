@@ -110,6 +110,15 @@ export const reservations = pgTable(
     index('reservations_owner_group_status')
       .on(table.ownerGroupId, table.status, table.sortAt, table.id)
       .where(sql`owner_group_id <> group_id`),
+    index('reservations_usage')
+      .on(
+        table.groupId,
+        table.pickedUpAt,
+        table.itemId,
+        table.endAt,
+        table.returnedAt,
+      )
+      .where(sql`picked_up_at is not null`),
     index('reservations_expiry')
       .on(table.status, table.endAt)
       .where(sql`status in ('reserved', 'on_loan')`),
