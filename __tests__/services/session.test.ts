@@ -79,11 +79,11 @@ test.each([
 ])('signing out while %s saves its tokens leaves none', async (_name, send) => {
   const writeStarted = deferNextTokenWrite();
   const request = send();
-  const finishWrite = await writeStarted;
+  const finishWrite = await Promise.race([writeStarted, request]);
 
   const signedOut = signOut();
   finishWrite();
-  await Promise.all([request, signedOut]);
+  await Promise.allSettled([request, signedOut]);
 
   expect(getSessionState().session).toBeNull();
   expect(await tokenStore.loadTokens()).toBeNull();

@@ -69,15 +69,13 @@ export const publicAuthRoutes = {
     }
     return createSession(store, card.id);
   },
-  'POST /auth/refresh': ({store, body}) =>
-    createSession(
-      store,
-      resolveCaller(store, parseInput(refreshSchema, body)).actorId,
-    ),
+  'POST /auth/refresh': ({store, body}) => {
+    const {refreshToken} = parseInput(refreshSchema, body);
+    return createSession(store, resolveCaller(store, {refreshToken}).actorId);
+  },
   'POST /auth/logout': ({store, body, response}) => {
-    store.sessions.delete(
-      store.sessions.findOne(parseInput(refreshSchema, body))?.id,
-    );
+    const {refreshToken} = parseInput(refreshSchema, body);
+    store.sessions.delete(store.sessions.findOne({refreshToken})?.id);
     response.status(204);
   },
 };
