@@ -32,7 +32,9 @@ test('an admin reads the usage report and the audit log, and a member cannot', a
   await page.getByRole('button', {name: '12 months to March 2027'}).click();
   await page.getByRole('dialog').getByText('February 2027').click();
   await expect(
-    page.getByText('Nothing was borrowed in these months.'),
+    page
+      .getByRole('group', {name: 'Loans per month'})
+      .getByText('Nothing was borrowed in these months.'),
   ).toBeVisible();
 
   await page.getByRole('button', {name: 'Back'}).click();

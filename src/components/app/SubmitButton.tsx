@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
-import type {FieldValues} from 'react-hook-form';
-import type {ZodForm} from '../../hooks/useZodForm';
 import {Button} from '../common/Button';
-import {SubmitError} from '../forms/SubmitError';
+import {SubmitError, type FormSubmission} from '../forms/SubmitError';
 
 interface SubmitButtonProps {
   title: string;
-  form: Pick<ZodForm<FieldValues>, 'submit' | 'isSubmitting' | 'submitError'>;
+  form: FormSubmission;
 }
 
 /** A form's main button, under the error of its last submission. */
