@@ -9,7 +9,7 @@ test.each([
   [{startDate: '2027-03-10', endDate: '2027-03-10'}, 'Wed, Mar 10'],
   [
     {startDate: '2027-12-31', endDate: '2028-01-01'},
-    'Fri, Dec 31 – Sat, Jan 1, 2028',
+    'Fri, Dec 31, 2027 – Sat, Jan 1, 2028',
   ],
   [
     {
