@@ -67,20 +67,14 @@ export async function lockFolderReference(
   }
 }
 
-/** Creates the missing folders of each path. The result is keyed by the path as given, and omits paths without a name. */
-export async function ensureFolderPaths(
-  context: ServiceContext,
-  groupId: string,
-  paths: Iterable<string>,
-): Promise<Map<string, string>> {
+/** Adds the missing folders of each path to tree, without writing them. */
+function addFolderPaths(
+  tree: FolderTree,
+  paths: string[],
+): {addedRows: FolderRow[]; folderIdsByPath: Map<string, string>} {
   const folderIdsByPath = new Map<string, string>();
-  const distinctPaths = new Set(paths);
-  if (distinctPaths.size === 0) {
-    return folderIdsByPath;
-  }
-  const tree = await lockFolderTree(context, groupId);
   const addedRows: FolderRow[] = [];
-  for (const path of distinctPaths) {
+  for (const path of new Set(paths)) {
     let parentId: string | null = null;
     for (const name of parseInput(folderPathSchema, splitFolderPath(path))) {
       let row = tree.findChild(parentId, name);
@@ -92,6 +86,28 @@ export async function ensureFolderPaths(
       folderIdsByPath.set(path, row.id);
     }
   }
+  return {addedRows, folderIdsByPath};
+}
+
+/** Throws the error that ensureFolderPaths would, and writes nothing. */
+export async function checkFolderPaths(
+  context: ServiceContext,
+  groupId: string,
+  paths: string[],
+): Promise<void> {
+  addFolderPaths(await loadFolderTree(context, groupId), paths);
+}
+
+/** Creates the missing folders of each path. The result is keyed by the path as given, and omits paths without a name. */
+export async function ensureFolderPaths(
+  context: ServiceContext,
+  groupId: string,
+  paths: string[],
+): Promise<Map<string, string>> {
+  const {addedRows, folderIdsByPath} = addFolderPaths(
+    await lockFolderTree(context, groupId),
+    paths,
+  );
   if (addedRows.length > 0) {
     await queries.insertFolders(context.db, addedRows);
   }

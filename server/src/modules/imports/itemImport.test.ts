@@ -10,6 +10,20 @@ import {useTestServer} from '../../../../test/support/useTestServer';
 const server = useTestServer();
 
 describe('POST /items/import', () => {
+  it('reports the folder limit in a dry run', async () => {
+    const group = await createImportGroup(server);
+    const rows = Array.from(
+      {length: 501},
+      (_, index) => `Lamp,${index}/b/c/d/e/f/g/h/i/j`,
+    );
+    expect(
+      await group.previewFile(['name,folder', ...rows].join('\n')),
+    ).toMatchObject({
+      status: 409,
+      body: {error: {code: 'folder_limit_reached'}},
+    });
+  });
+
   it('gives the same counts in a dry run and writes nothing', async () => {
     const group = await createImportGroup(server);
     const tripod = await group.createItem({stock: 2});

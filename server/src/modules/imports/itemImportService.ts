@@ -14,11 +14,17 @@ import {
 } from '@lendcrate/domain';
 import type {ServiceContext} from '../../core/context';
 import {findBooks} from '../books/service';
+import {checkFolderPaths} from '../folders/service';
 import type {GroupRow} from '../groups/tables';
 import {buildSortName} from '../items/searchKeys';
 import {findReservationConflicts} from '../reservations/conflictService';
 import {loadOwnedItems} from './ownedItemService';
-import {applyPlan, loadImportGroup, type ImportTarget} from './planService';
+import {
+  applyPlan,
+  listFolderPaths,
+  loadImportGroup,
+  type ImportTarget,
+} from './planService';
 import {selectListedKeys} from './queries';
 
 /** Returns those of creates that match an item in the group's list by ISBN-13 or normalised name. */
@@ -127,6 +133,7 @@ export async function importItems(
     skippedRows: collectSkippedRows(table, plan.rowErrors),
   };
   if (target.dryRun) {
+    await checkFolderPaths(context, group.id, listFolderPaths(plan));
     return {
       ...result,
       preview: await buildPreview(context, group, plan, duplicates),

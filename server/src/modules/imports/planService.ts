@@ -1,4 +1,4 @@
-import type {ItemImportPlan, ItemValues} from '@lendcrate/domain';
+import type {ItemImportPlan, ItemSettings, ItemValues} from '@lendcrate/domain';
 import type {ServiceContext} from '../../core/context';
 import {ensureFolderPaths} from '../folders/service';
 import {getGroupRow, lockGroup} from '../groups/groupRowService';
@@ -19,11 +19,20 @@ export function loadImportGroup(
   return dryRun ? getGroupRow(context, groupId) : lockGroup(context, groupId);
 }
 
+type WritePlan = Pick<ItemImportPlan, 'creates' | 'updates'>;
+
+export function listFolderPaths({creates, updates}: WritePlan): string[] {
+  return [
+    ...updates.flatMap(({item}) => item.folder ?? []),
+    ...creates.flatMap(({values}) => values.folder ?? []),
+  ];
+}
+
 /** Writes a plan. lockedItems must hold every item that it updates. */
 export async function applyPlan(
   context: ServiceContext,
   group: GroupRow,
-  {creates, updates}: Pick<ItemImportPlan, 'creates' | 'updates'>,
+  {creates, updates}: WritePlan,
   {
     lockedItems,
     confirmConflicts,
@@ -35,11 +44,10 @@ export async function applyPlan(
       Object.fromEntries(changes.map(({field, to}) => [field, to])),
     ]),
   );
-  const newValues = creates.map(({values}) => values);
   const folderIdsByPath = await ensureFolderPaths(
     context,
     group.id,
-    [...changesById.values(), ...newValues].flatMap(({folder}) => folder ?? []),
+    listFolderPaths({creates, updates}),
   );
   const resolveFolder = <Values extends Partial<ItemValues>>({
     folder,
@@ -49,6 +57,12 @@ export async function applyPlan(
     folderId: folder && folderIdsByPath.get(folder),
     ...settings,
   });
+
+  function* generateNewValues(): Generator<ItemSettings> {
+    for (const {values} of creates) {
+      yield resolveFolder(values);
+    }
+  }
 
   if (updates.length > 0) {
     await updateItems(
@@ -61,7 +75,7 @@ export async function applyPlan(
       {source: 'import', confirmConflicts},
     );
   }
-  await createItems(context, group, newValues.map(resolveFolder), {
+  await createItems(context, group, generateNewValues(), {
     source: 'import',
   });
 }

@@ -20,6 +20,7 @@ import {
   selectFolderIdsByItemId,
 } from './itemGroupQueries';
 import {insertItemRows, updateItemRows} from './itemQueries';
+import {splitIntoBatches} from './recordsets';
 import type {ItemRow} from './tables';
 
 export interface ItemValues extends ItemSettings {
@@ -44,51 +45,64 @@ const EDITABLE_FIELDS = [
   'photoUploadId',
 ] as const;
 
-/** Creates items as context.actorId, in the order given. Call with ownerGroup locked. */
+/**
+ * Creates items as context.actorId, in the order given. Call with ownerGroup locked.
+ * Only one batch of full rows is in memory at a time.
+ */
 export async function createItems(
   context: ServiceContext,
   ownerGroup: OwnerGroup,
-  itemValues: readonly ItemValues[],
+  itemValues: Iterable<ItemValues>,
   {source}: {source: Source},
-): Promise<ItemRow[]> {
+): Promise<ItemChange['item'][]> {
   const {db, clock, actorId} = context;
   if (actorId === null) {
     throw new Error('createItems requires context.actorId');
   }
-  if (itemValues.length === 0) {
-    return [];
-  }
   const createdAt = clock.now();
-  const entries = itemValues.map(
-    ({folderId = null, photoUploadId = null, ...settings}) => ({
-      groupId: ownerGroup.id,
-      folderId,
-      item: {
-        // The id breaks ties in createdAt, so a batch keeps its order in lists and exports.
-        id: generateOrderedId(),
-        ownerGroupId: ownerGroup.id,
-        photoUploadId,
-        currency: settings.price === null ? null : ownerGroup.currency,
-        qrCode: generateCode(ITEM_CODE_LENGTH),
-        likeCount: 0,
-        completedLoanCount: 0,
-        createdAt,
-        createdBy: actorId,
-        archivedAt: null,
-        // Last, because on Node 20 a key added after a spread gives every object its own hidden class.
-        ...settings,
-      },
-    }),
-  );
-  const rows = entries.map(({item}) => item);
-  await insertItemRows(db, rows);
-  await insertItemGroups(db, entries);
-  await publishEvent(context, 'itemsChanged', {
-    ownerGroupId: ownerGroup.id,
-    source,
-    changes: rows.map(item => ({action: 'created', item})),
-  });
-  return rows;
+  const createdItems: ItemChange['item'][] = [];
+  for (const batch of splitIntoBatches(itemValues)) {
+    const entries = batch.map(
+      ({folderId = null, photoUploadId = null, ...settings}) => ({
+        groupId: ownerGroup.id,
+        folderId,
+        item: {
+          // The id breaks ties in createdAt, so a batch keeps its order in lists and exports.
+          id: generateOrderedId(),
+          ownerGroupId: ownerGroup.id,
+          photoUploadId,
+          currency: settings.price === null ? null : ownerGroup.currency,
+          qrCode: generateCode(ITEM_CODE_LENGTH),
+          likeCount: 0,
+          completedLoanCount: 0,
+          createdAt,
+          createdBy: actorId,
+          archivedAt: null,
+          // Last, because on Node 20 a key added after a spread gives every object its own hidden class.
+          ...settings,
+        },
+      }),
+    );
+    const rows = entries.map(({item}) => item);
+    await insertItemRows(db, rows);
+    await insertItemGroups(db, entries);
+    createdItems.push(
+      ...rows.map(({id, name, price, currency}) => ({
+        id,
+        name,
+        price,
+        currency,
+      })),
+    );
+  }
+  if (createdItems.length > 0) {
+    await publishEvent(context, 'itemsChanged', {
+      ownerGroupId: ownerGroup.id,
+      source,
+      changes: createdItems.map(item => ({action: 'created', item})),
+    });
+  }
+  return createdItems;
 }
 
 function applyChanges(

@@ -69,10 +69,8 @@ export async function insertItemGroups(
   db: Database,
   entries: readonly ItemGroupEntry[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(entries)) {
-    const recordset = buildRecordset(itemGroups, batch.map(buildItemGroupRow));
-    await db.insert(itemGroups).select(sql`select * from ${recordset}`);
-  }
+  const recordset = buildRecordset(itemGroups, entries.map(buildItemGroupRow));
+  await db.insert(itemGroups).select(sql`select * from ${recordset}`);
   await adjustHashtagCounts(db, [], entries.map(buildCountedRow));
 }
 

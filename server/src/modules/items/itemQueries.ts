@@ -120,10 +120,8 @@ export async function insertItemRows(
   db: Database,
   rows: readonly ItemRow[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) {
-    const recordset = buildRecordset(items, batch);
-    await db.insert(items).select(sql`select * from ${recordset}`);
-  }
+  const recordset = buildRecordset(items, rows);
+  await db.insert(items).select(sql`select * from ${recordset}`);
 }
 
 export async function updateItemRows(

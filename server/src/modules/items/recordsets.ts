@@ -3,9 +3,16 @@ import type {PgTable} from 'drizzle-orm/pg-core';
 
 const BATCH_ROW_COUNT = 1000;
 
-export function* splitIntoBatches<Row>(rows: readonly Row[]): Generator<Row[]> {
-  for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
-    yield rows.slice(index, index + BATCH_ROW_COUNT);
+export function* splitIntoBatches<Row>(rows: Iterable<Row>): Generator<Row[]> {
+  let batch: Row[] = [];
+  for (const row of rows) {
+    if (batch.push(row) === BATCH_ROW_COUNT) {
+      yield batch;
+      batch = [];
+    }
+  }
+  if (batch.length > 0) {
+    yield batch;
   }
 }
 

@@ -19,7 +19,7 @@ import {
 const DELIMITERS = [',', ';', '\t'];
 const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROW_COUNT = 200;
-/** A row with a quote that spans a whole chunk counts as unclosed. */
+/** A row that spans a whole chunk is refused. */
 const CHUNK_LENGTH = 512 * 1024;
 /** Excel reads this first line as the delimiter and does not show it as a row. */
 const DELIMITER_DECLARATION = /^"?sep=([,;\t])"?\n/i;
@@ -144,8 +144,10 @@ function parseRows(text: string, delimiter: string): SheetRow[] {
       {data, errors, meta}: Papa.ParseResult<string[]>,
       parser: Papa.Parser,
     ): void {
-      if (data.length === 0 && text.includes('"', meta.cursor)) {
-        throw createQuoteError(rowNumber + 1);
+      if (data.length === 0 && text.length - meta.cursor >= CHUNK_LENGTH) {
+        throw text.includes('"', meta.cursor)
+          ? createQuoteError(rowNumber + 1)
+          : createSheetSizeError();
       }
       for (const [rowIndex, values] of data.entries()) {
         rowNumber++;

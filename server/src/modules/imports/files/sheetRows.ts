@@ -11,7 +11,7 @@ export function createSheetSizeError(): DomainError {
   const {columnCount, lastRowNumber} = IMPORT_LIMITS;
   return new DomainError(
     'sheet_too_large',
-    `The sheet extends beyond column ${columnCount} or row ${lastRowNumber}, or spans more than ${MAX_CELL_COUNT} cells`,
+    `The sheet extends beyond column ${columnCount} or row ${lastRowNumber}, spans more than ${MAX_CELL_COUNT} cells, or has an oversized row`,
     {details: {columnCount, lastRowNumber}},
   );
 }

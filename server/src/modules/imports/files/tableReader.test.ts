@@ -250,6 +250,7 @@ describe('refused files', () => {
       'invalid_encoding',
       () => Buffer.from('name\nA', 'utf16le'),
     ],
+    ['a 2 MB cell', 'sheet_too_large', () => `name\n${'x'.repeat(2_000_000)}`],
     ['20,001 rows', 'too_many_rows', () => buildNumberedCsv('name', 20_001)],
     ['100,000 rows', 'too_many_rows', () => buildNumberedCsv('name', 100_000)],
     [
