@@ -6,6 +6,7 @@ import {spacing} from '../../theme';
 import {InlineError} from './InlineError';
 import {LoadingIndicator} from './LoadingIndicator';
 import {QueryFallback} from './QueryFallback';
+import {RowSeparator} from './RowSeparator';
 import {useContentStyle, type ContentLayout} from './useContentStyle';
 import {useRefreshControl} from './useRefreshControl';
 
@@ -61,13 +62,14 @@ export function PagedList<Row extends {id: string}>({
       data={query.rows}
       keyExtractor={row => row.id}
       renderItem={({item, index}) => renderRow(item, index)}
+      ItemSeparatorComponent={RowSeparator}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       ListHeaderComponent={
         header || hasRefetchError ? (
-          <View style={styles.rows}>
+          <View style={styles.header}>
             {header}
             {hasRefetchError && (
               <InlineError
@@ -80,10 +82,14 @@ export function PagedList<Row extends {id: string}>({
       }
       ListEmptyComponent={query.data ? empty : <QueryFallback query={query} />}
       ListFooterComponent={renderFooter()}
-      contentContainerStyle={[contentStyle, styles.rows, contentContainerStyle]}
+      ListFooterComponentStyle={styles.footer}
+      contentContainerStyle={[contentStyle, contentContainerStyle]}
       {...listProps}
     />
   );
 }
 
-const styles = StyleSheet.create({rows: {gap: spacing.sm}});
+const styles = StyleSheet.create({
+  header: {gap: spacing.sm, paddingBottom: spacing.sm},
+  footer: {paddingTop: spacing.sm},
+});

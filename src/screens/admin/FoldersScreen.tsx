@@ -1,11 +1,12 @@
 import type {Folder} from '@lendcrate/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList} from 'react-native';
 import {EmptyState} from '../../components/common/EmptyState';
 import {FloatingButton} from '../../components/common/FloatingButton';
 import {PageContainer} from '../../components/common/PageContainer';
 import {QueryState} from '../../components/common/QueryState';
+import {RowSeparator} from '../../components/common/RowSeparator';
 import {useContentStyle} from '../../components/common/useContentStyle';
 import {useRefreshControl} from '../../components/common/useRefreshControl';
 import {FolderDialog} from '../../components/items/folders/FolderDialog';
@@ -13,7 +14,6 @@ import {FolderRow} from '../../components/items/folders/FolderRow';
 import {useFolders} from '../../hooks/useFolders';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {ScreenProps} from '../../navigation/types';
-import {spacing} from '../../theme';
 
 export default function FoldersScreen({
   route,
@@ -35,7 +35,8 @@ export default function FoldersScreen({
           <FolderRow folder={folder} onEdit={() => setDialog({folder})} />
         )}
         refreshControl={refreshControl}
-        contentContainerStyle={[contentStyle, styles.rows]}
+        contentContainerStyle={contentStyle}
+        ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={
           <QueryState query={query}>
             {() => (
@@ -68,5 +69,3 @@ export default function FoldersScreen({
     </PageContainer>
   );
 }
-
-const styles = StyleSheet.create({rows: {gap: spacing.sm}});
