@@ -10,7 +10,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
+  workers: availableParallelism() > 2 ? 3 : 2,
   timeout: 120_000,
   expect: {timeout: 15_000},
   reporter: 'list',

@@ -114,8 +114,11 @@ export async function createLendingFixture(
 /** Subscribes to eventName for the rest of the test file, and returns the array that receives the events. */
 export function recordEvents(server, eventName) {
   const events = [];
-  server.context.modules.push({
-    eventHandlers: {[eventName]: async (_, event) => events.push(event)},
-  });
+  server.context.modules = [
+    ...server.context.modules,
+    {
+      eventHandlers: {[eventName]: async (_, event) => events.push(event)},
+    },
+  ];
   return events;
 }

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {beforeAll, describe, expect, test} from 'vitest';
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {createImage} from '../../../../test/support/images';
 import {processImage, restrictImageLoaders} from './imageProcessing';
 
@@ -16,6 +16,7 @@ describe.each([
   ['restricted', restrictImageLoaders],
 ])('processImage with %s loaders', (_name, configureLoaders) => {
   beforeAll(() => configureLoaders());
+  afterAll(() => sharp.unblock({operation: ['VipsForeignLoad']}));
 
   test.each(['jpeg', 'png', 'webp', 'gif', 'tiff', 'avif'])(
     'converts %s to JPEG without enlarging it',
