@@ -21,15 +21,15 @@ export function AppNavigation({
   const [openLink, setOpenLink] = useState(
     () => launchLink && parseLink(launchLink),
   );
+  const [isScanning, setIsScanning] = useState(openLink?.name === 'Scan');
   const [initial, setInitial] = useState({sessionId, target: openLink});
 
   if (initial.sessionId !== sessionId) {
-    setInitial({
-      sessionId,
-      target: profile
-        ? getSignInTarget(profile)
-        : getSignOutTarget(openLink, wasRevoked),
-    });
+    const target = profile
+      ? getSignInTarget(profile, isScanning)
+      : getSignOutTarget(openLink, wasRevoked);
+    setInitial({sessionId, target});
+    setIsScanning(target?.name === 'Scan');
     setOpenLink(null);
   }
 
@@ -57,6 +57,7 @@ export function AppNavigation({
 
   function handleRouteChange(routeName: string | undefined): void {
     setOpenLink(link => (link?.name === routeName ? link : null));
+    setIsScanning(routeName === 'Scan');
   }
 
   return (

@@ -1,5 +1,9 @@
-import {NavigationContainer} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardSessionFrame} from '../components/cards/CardSessionFrame';
 import {ConfirmProvider} from '../components/common/ConfirmProvider';
@@ -27,7 +31,22 @@ export function SessionNavigation({
   const {t} = useTranslation();
   const {colorScheme} = useAppearance();
   const {profile} = useSession();
+  const queryClient = useQueryClient();
+  const screenCount = useRef(initialStack.length);
   useProfileSync();
+
+  function handleStateChange(state: NavigationState | undefined): void {
+    const stack = state?.routes ?? [];
+    // A covered screen stays mounted, so uncovering it would not refetch its data.
+    if (stack.length < screenCount.current) {
+      void queryClient.refetchQueries(
+        {type: 'active', stale: true},
+        {cancelRefetch: false},
+      );
+    }
+    screenCount.current = stack.length;
+    onRouteChange(stack[stack.length - 1]?.name);
+  }
 
   return (
     <NavigationContainer
@@ -39,7 +58,7 @@ export function SessionNavigation({
         formatter: options =>
           [options?.title, t('app.name')].filter(Boolean).join(' · '),
       }}
-      onStateChange={state => onRouteChange(state?.routes[state.index]?.name)}>
+      onStateChange={handleStateChange}>
       <ToastProvider>
         <ConfirmProvider>
           <CardSessionFrame>

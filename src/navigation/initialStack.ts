@@ -15,11 +15,17 @@ export function buildStack(target: RouteTarget | null): RouteTarget[] {
   return target ? [{name: 'Home'}, target] : [{name: 'Home'}];
 }
 
-/** The screen to show after a sign-in or a switch of user. */
-export function getSignInTarget(profile: Profile): RouteTarget | null {
+/** The screen to show after a sign-in or a switch of user. A scanned card keeps the scanner open for its item. */
+export function getSignInTarget(
+  profile: Profile,
+  isScanning: boolean,
+): RouteTarget | null {
   const pendingRoute = getPendingRoute();
   if (profile.userId === null) {
-    return pendingRoute?.name === 'ItemCode' ? pendingRoute : null;
+    if (pendingRoute?.name === 'ItemCode') {
+      return pendingRoute;
+    }
+    return isScanning ? {name: 'Scan'} : null;
   }
   return pendingRoute ?? {name: 'GroupPicker'};
 }

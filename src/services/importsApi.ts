@@ -29,8 +29,8 @@ export interface FileImportRequest extends ImportRequest {
 
 export type TemplateResource = 'items' | 'cards';
 
-/** The timeout covers the whole transfer, and an export has no size limit. */
-const EXPORT_TIMEOUT_MS = 120_000;
+/** The timeout covers the whole transfer: an export has no size limit, and an import can write 20 MB. */
+const BULK_TIMEOUT_MS = 120_000;
 
 async function postFile<Result>(
   url: string,
@@ -52,6 +52,7 @@ async function postFile<Result>(
   return apiClient.postMultipart(url, file, fields, {
     params: {dryRun},
     isReadOnly: dryRun,
+    timeout: dryRun ? undefined : BULK_TIMEOUT_MS,
     signal,
   });
 }
@@ -83,7 +84,7 @@ export function downloadItemExport(groupId: string): Promise<Blob> {
   return apiClient.get('/items/export', {
     params: {groupId},
     responseType: 'blob',
-    timeout: EXPORT_TIMEOUT_MS,
+    timeout: BULK_TIMEOUT_MS,
   });
 }
 

@@ -64,6 +64,7 @@ export function TypedCodeField({
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
+      keyboardType="ascii-capable"
       returnKeyType="go"
       blurOnSubmit={false}
       onChangeText={text => setInput({text})}

@@ -18,8 +18,7 @@ export const payments = {
   },
   results: {
     paidTitle: 'Payment confirmed',
-    paidMessage:
-      'You paid {{amount}}. {{itemName}} is reserved for {{period}}.',
+    paidMessage: '{{amount}} is paid. {{itemName}} is reserved for {{period}}.',
     unpaidTitle: 'Waiting for payment',
     unpaidMessage_one:
       'We haven’t received {{amount}} yet. {{itemName}} is held for you for {{count}} more minute.',

@@ -50,8 +50,7 @@ export const scan = {
     groupRequired:
       'Book barcodes work inside a group. Scan the item’s QR code instead.',
     bookNotFound: 'This group has no book with ISBN {{isbn}}.',
-    alreadySignedIn:
-      'You’re already signed in with this card. Scan an item next.',
+    alreadySignedIn: 'You’re signed in with this card. Now scan an item.',
     invalidToken:
       'No card has this code. Check it and try again. If it’s an invitation, sign in with your email address first.',
     unknownToken: 'No card or invitation has this code. It may have expired.',

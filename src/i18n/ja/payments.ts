@@ -21,7 +21,7 @@ export const payments: typeof en = {
   results: {
     paidTitle: '支払いが完了しました',
     paidMessage:
-      '{{amount}} を支払いました。「{{itemName}}」を {{period}} で予約しました。',
+      '{{amount}} は支払い済みです。「{{itemName}}」を {{period}} で予約しました。',
     unpaidTitle: '支払い待ち',
     unpaidMessage_one:
       '{{amount}} の支払いはまだ確認できていません。「{{itemName}}」はあと{{count}}分確保されます。',
