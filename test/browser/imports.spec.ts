@@ -1,8 +1,8 @@
-import {readFile} from 'node:fs/promises';
 import {requireSuccess} from '../../dev/apiClient';
 import {createImportGroup} from '../fixtures/imports/importGroup';
 import {buildNumberedCsv, readSample} from '../fixtures/imports/samples';
 import {buildWorkbook} from '../fixtures/imports/workbooks';
+import {readDownload, uploadFile} from './files';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 
 async function chooseFile(
@@ -10,21 +10,15 @@ async function chooseFile(
   name: string,
   content: string | Buffer = readSample(name),
 ) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', {name: /^(Choose a|Change) file$/}).click();
-  await (
-    await fileChooser
-  ).setFiles({
+  await uploadFile(
+    page.getByRole('button', {name: /^(Choose a|Change) file$/}),
     name,
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(content),
-  });
+    content,
+  );
 }
 
 async function downloadText(page, buttonName: string) {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', {name: buttonName}).click();
-  return readFile(await (await download).path(), 'utf8');
+  return readDownload(page.getByRole('button', {name: buttonName}));
 }
 
 async function selectOption(page, fieldName: string, optionName: string) {
@@ -123,7 +117,7 @@ test('changes the sheet and maps unrecognised columns', async ({
     'inventory.xlsx',
     buildWorkbook({
       Film: [
-        ['ID', 'Name', 'Bought on'],
+        ['id', 'Name', 'Bought on'],
         [1, 'Tripod', '2024'],
       ],
       Ton: [

@@ -1,5 +1,5 @@
-import {readFile} from 'node:fs/promises';
 import {createLendingFixture} from '../support/lending';
+import {readDownload} from './files';
 import {expect, openAs, test} from './fixtures';
 
 test('an admin reads the usage report and the audit log, and a member cannot', async ({
@@ -24,11 +24,11 @@ test('an admin reads the usage report and the audit log, and a member cannot', a
   await expect(page.getByRole('group', {name: 'Never borrowed'})).toContainText(
     'Dolly',
   );
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', {name: 'Download loan history'}).click();
-  expect(await readFile(await (await download).path(), 'utf8')).toContain(
-    'Tripod,Mina,1,returned',
-  );
+  expect(
+    await readDownload(
+      page.getByRole('button', {name: 'Download loan history'}),
+    ),
+  ).toContain('Tripod,Mina,1,returned');
   await page.getByRole('button', {name: '12 months to March 2027'}).click();
   await page.getByRole('dialog').getByText('February 2027').click();
   await expect(
