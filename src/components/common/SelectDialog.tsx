@@ -24,6 +24,8 @@ interface SelectDialogProps<Value> {
   title: string;
   options: readonly SelectOption<Value>[];
   value?: Value;
+  /** The option that a non-searchable list opens at when value is undefined. */
+  initialScrollValue?: Value;
   /** Followed by onClose. */
   onChange: (value: Value) => void;
   onClose: () => void;
@@ -36,6 +38,7 @@ export function SelectDialog<Value>({
   title,
   options,
   value,
+  initialScrollValue,
   onChange,
   onClose,
   searchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT,
@@ -59,11 +62,14 @@ export function SelectDialog<Value>({
     _contentWidth: number,
     contentHeight: number,
   ): void {
-    const selectedIndex = options.findIndex(option => option.value === value);
+    const scrollValue = value === undefined ? initialScrollValue : value;
+    const scrollIndex = options.findIndex(
+      option => option.value === scrollValue,
+    );
     const rowHeight = contentHeight / options.length;
-    if (selectedIndex > 1) {
+    if (scrollIndex > 1) {
       listRef.current?.scrollToOffset({
-        offset: (selectedIndex - 1.5) * rowHeight,
+        offset: (scrollIndex - 1.5) * rowHeight,
         animated: false,
       });
     }

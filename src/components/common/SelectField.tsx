@@ -13,6 +13,7 @@ interface SelectFieldProps<Value> extends FieldMessageProps {
   label: string;
   options: readonly SelectOption<Value>[];
   value: Value | undefined;
+  initialScrollValue?: Value;
   onChange: (value: Value) => void;
   icon?: IconName;
   placeholder?: string;

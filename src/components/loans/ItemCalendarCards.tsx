@@ -1,6 +1,7 @@
 import type {ItemLending} from '@lendcrate/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useItem} from '../../hooks/useItems';
 import type {ItemReference} from '../../services/lendingApi';
 import {Card} from '../common/Card';
 import {MonthCalendar} from '../common/MonthCalendar';
@@ -22,7 +23,12 @@ export function ItemCalendarCards({
   const [selectedDate, setSelectedDate] = useState(today);
   // today advances at midnight, and when a cached response is replaced.
   const date = selectedDate < today ? today : selectedDate;
-  const {calendarProps, failedQuery} = useAvailabilityCalendar([item], date);
+  const allowsHourly = useItem(item.itemId, item.qrCode).data?.hourly ?? false;
+  const {calendarProps, failedQuery} = useAvailabilityCalendar(
+    [item],
+    date,
+    allowsHourly,
+  );
 
   return (
     <>

@@ -11,11 +11,14 @@ import {useLoanText} from './useLoanText';
 interface LoanOverviewProps {
   reservation: Reservation;
   showsBorrower?: boolean;
+  /** The maximum line count of the item name; unlimited by default. */
+  nameLineCount?: number;
 }
 
 export function LoanOverview({
   reservation,
   showsBorrower = false,
+  nameLineCount,
 }: LoanOverviewProps): ReactElement {
   const {formatPeriod, formatMoney} = useFormatters();
   const {formatNameWithQty, formatBorrowerName} = useLoanText();
@@ -24,21 +27,20 @@ export function LoanOverview({
     <View style={styles.row}>
       <Thumbnail url={reservation.itemPhotoUrl} />
       <View style={[layoutStyles.fill, layoutStyles.compactColumn]}>
-        <View style={styles.row}>
-          <Text variant="label" style={layoutStyles.fill}>
-            {formatNameWithQty(itemName, qty)}
-          </Text>
+        <Text variant="label" numberOfLines={nameLineCount}>
+          {formatNameWithQty(itemName, qty)}
+        </Text>
+        {showsBorrower && (
+          <Text>{formatBorrowerName(reservation.borrowerName)}</Text>
+        )}
+        <Text color="secondaryText">{formatPeriod(reservation)}</Text>
+        <LoanStatus reservation={reservation}>
           {fee > 0 && (
             <Text variant="label" color="primary">
               {formatMoney(fee, currency)}
             </Text>
           )}
-        </View>
-        {showsBorrower && (
-          <Text>{formatBorrowerName(reservation.borrowerName)}</Text>
-        )}
-        <Text color="secondaryText">{formatPeriod(reservation)}</Text>
-        <LoanStatus reservation={reservation} />
+        </LoanStatus>
       </View>
     </View>
   );

@@ -47,6 +47,7 @@ export function LoanRow({
             <LoanOverview
               reservation={reservation}
               showsBorrower={showsBorrower}
+              nameLineCount={2}
             />
           </Touchable>
           {rowActions.length > 0 && (

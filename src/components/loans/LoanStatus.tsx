@@ -1,5 +1,5 @@
 import type {Reservation, ReservationStatus} from '@lendcrate/domain';
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {layoutStyles, spacing, type Tone} from '../../theme';
@@ -18,11 +18,11 @@ const tonesByStatus: Record<ReservationStatus, Tone> = {
   cancelled: 'neutral',
 };
 
+/** Renders children after the status badge, on the same wrapping line. */
 export function LoanStatus({
   reservation,
-}: {
-  reservation: Reservation;
-}): ReactElement {
+  children,
+}: PropsWithChildren<{reservation: Reservation}>): ReactElement {
   const {t} = useTranslation();
   const {status} = reservation;
   const description = useLoanText().describeStatus(reservation);
@@ -32,6 +32,7 @@ export function LoanStatus({
         title={t(`loans.statuses.${status}`)}
         tone={tonesByStatus[status]}
       />
+      {children}
       {status === 'pending_payment' && (
         <PaymentCountdown reservationId={reservation.id} />
       )}

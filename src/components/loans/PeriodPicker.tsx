@@ -34,6 +34,7 @@ export function PeriodPicker({
   const {calendarProps, failedQuery} = useAvailabilityCalendar(
     items,
     date ?? today,
+    allowsHourly,
   );
   const sharedProps = {...calendarProps, today, minDate: today};
 

@@ -11,6 +11,7 @@ import type {PeriodDraft} from './periodDraft';
 import {useAvailabilityAnnotation} from './useAvailabilityAnnotation';
 
 const DEFAULT_SLOT_COUNT = 2;
+const INITIAL_SCROLL_TIME = '08:00';
 
 type TimeRange = Pick<PeriodDraft, 'startTime' | 'endTime'>;
 
@@ -66,6 +67,7 @@ export function TimeRangeFields({
             : undefined,
         }))}
         value={value.startTime}
+        initialScrollValue={INITIAL_SCROLL_TIME}
         onChange={changeStartTime}
         containerStyle={layoutStyles.fill}
       />
@@ -77,6 +79,7 @@ export function TimeRangeFields({
           label: formatTime(endTime),
         }))}
         value={value.endTime}
+        initialScrollValue={INITIAL_SCROLL_TIME}
         onChange={endTime => onChange({startTime: value.startTime, endTime})}
         containerStyle={layoutStyles.fill}
       />

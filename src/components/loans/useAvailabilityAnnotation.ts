@@ -9,8 +9,13 @@ type Availability = Pick<DayAvailability, 'availableQty'> & {
   isBlocked?: boolean;
 };
 
-/** Returns a function that describes the most restrictive of one or more availabilities. */
-export function useAvailabilityAnnotation(): (
+/**
+ * Returns a function that describes the most restrictive of one or more availabilities.
+ * With isHourlyDay, availableQty is the minimum over a day's slots, so 0 can leave other slots free.
+ */
+export function useAvailabilityAnnotation({
+  isHourlyDay = false,
+}: {isHourlyDay?: boolean} = {}): (
   availabilities: Availability[],
 ) => DayAnnotation {
   const {t} = useTranslation();
@@ -21,6 +26,13 @@ export function useAvailabilityAnnotation(): (
     const qty = Math.min(
       ...availabilities.map(({availableQty}) => availableQty),
     );
+    if (qty === 0 && isHourlyDay) {
+      return {
+        text: t('loans.calendar.busy'),
+        label: t('loans.calendar.busyLabel'),
+        color: 'warning',
+      };
+    }
     if (qty === 0) {
       return {text: t('loans.calendar.booked'), color: 'error'};
     }

@@ -19,6 +19,7 @@ interface AvailabilityCalendarState {
 export function useAvailabilityCalendar(
   items: ItemReference[],
   focusDate: string,
+  allowsHourly: boolean,
 ): AvailabilityCalendarState {
   const [browsed, setBrowsed] = useState({
     focusDate,
@@ -27,7 +28,9 @@ export function useAvailabilityCalendar(
   const month =
     browsed.focusDate === focusDate ? browsed.month : getMonth(focusDate);
   const {listAvailabilities, failedQuery} = useMonthAvailability(items, month);
-  const describeAvailability = useAvailabilityAnnotation();
+  const describeAvailability = useAvailabilityAnnotation({
+    isHourlyDay: allowsHourly,
+  });
 
   function getAnnotation(date: string): DayAnnotation | undefined {
     const availabilities = listAvailabilities(date);

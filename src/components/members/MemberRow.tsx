@@ -1,12 +1,14 @@
 import type {Group, Member} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useLeaveGroup} from '../../hooks/useGroups';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useChangeRole, useRemoveMember} from '../../hooks/useMembers';
 import {openHome} from '../../navigation/navigationRef';
 import {Avatar} from '../common/Avatar';
 import {BorderedRow} from '../common/BorderedRow';
+import {Button} from '../common/Button';
 import {useConfirm} from '../common/ConfirmProvider';
 import {IconButton} from '../common/IconButton';
 
@@ -54,24 +56,25 @@ export function MemberRow({group, member}: MemberRowProps): ReactElement {
       subtitle={isOwn ? t('cards.members.ownRole', {role}) : role}
       leading={<Avatar name={name} />}
       trailing={
-        <>
-          <IconButton
-            icon={
-              roleAction === 'promote' ? 'add-moderator' : 'remove-moderator'
-            }
-            label={t(`cards.members.${roleAction}.action`, {name})}
-            disabled={!isOnline}
-            onPress={() => confirmAction(roleAction)}
-          />
-          <IconButton
-            icon={isOwn ? 'logout' : 'delete'}
-            color="error"
-            label={t(`cards.members.${removalAction}.action`, {name})}
-            disabled={!isOnline}
-            onPress={() => confirmAction(removalAction)}
-          />
-        </>
-      }
-    />
+        <IconButton
+          icon={isOwn ? 'logout' : 'delete'}
+          color="error"
+          label={t(`cards.members.${removalAction}.action`, {name})}
+          disabled={!isOnline}
+          onPress={() => confirmAction(removalAction)}
+        />
+      }>
+      <Button
+        variant="outlined"
+        compact
+        title={t(`cards.members.${roleAction}.confirm`)}
+        label={t(`cards.members.${roleAction}.action`, {name})}
+        disabled={!isOnline}
+        onPress={() => confirmAction(roleAction)}
+        style={styles.roleButton}
+      />
+    </BorderedRow>
   );
 }
+
+const styles = StyleSheet.create({roleButton: {alignSelf: 'flex-end'}});

@@ -90,6 +90,8 @@ export const loans = {
     title: 'Availability',
     unitsLeft: '{{qty}} left',
     booked: 'Booked',
+    busy: 'Busy',
+    busyLabel: 'Busy, check the times',
     blocked: 'Blocked',
     blockedDay: 'This item can’t be reserved on this day.',
     noReservations: 'No reservations on this day.',

@@ -94,6 +94,8 @@ export const loans: typeof en = {
     title: '空き状況',
     unitsLeft: '残り{{qty}}',
     booked: '予約済',
+    busy: '予約有',
+    busyLabel: '予約有、時間帯を確認してください',
     blocked: '不可',
     blockedDay: 'この日は予約できません。',
     noReservations: 'この日の予約はありません。',

@@ -2,7 +2,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import type {ReservationView} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ChipStrip} from '../../components/common/ChipStrip';
 import {EmptyState} from '../../components/common/EmptyState';
 import {PagedList} from '../../components/common/PagedList';
 import {Pill} from '../../components/common/Pill';
@@ -11,7 +11,6 @@ import {LoanRow} from '../../components/loans/LoanRow';
 import {OfflineNote} from '../../components/loans/OfflineNote';
 import {useGroupLoans, useGroupLoanSummary} from '../../hooks/useGroupLoans';
 import type {ScreenProps} from '../../navigation/types';
-import {layoutStyles} from '../../theme';
 
 const VIEWS = [
   'active',
@@ -54,7 +53,7 @@ export default function GroupLoansScreen({
         onRefresh={summary.refetch}
         header={
           <>
-            <View style={layoutStyles.wrappingRow}>
+            <ChipStrip>
               <Pill
                 icon="outbox"
                 title={t('loans.titles.LendToMember')}
@@ -65,7 +64,7 @@ export default function GroupLoansScreen({
                 title={t('loans.titles.ScanReturns')}
                 onPress={() => navigation.navigate('ScanReturns', {groupId})}
               />
-            </View>
+            </ChipStrip>
             <OfflineNote />
           </>
         }
