@@ -92,7 +92,7 @@ export function useZodForm<Input extends FieldValues, Output>({
     setSubmitError(knownEntries.length === 0 ? error : null);
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isRunning.current) {
       return;
     }
@@ -110,7 +110,7 @@ export function useZodForm<Input extends FieldValues, Output>({
   return {
     form,
     control: form.control,
-    submit,
+    submit: submitForm,
     isSubmitting: form.formState.isSubmitting,
     submitError,
   };

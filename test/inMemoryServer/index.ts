@@ -71,7 +71,7 @@ function handleError(error, _request, response, next) {
 export async function startInMemoryServer(fixtureRoutes = {}) {
   const store = createStore(Date.now());
   const unhandledRequests = [];
-  const authenticate = request =>
+  const authenticateRequest = request =>
     resolveCaller(store, {
       accessToken: request.get('Authorization')?.replace('Bearer ', ''),
     });
@@ -80,7 +80,7 @@ export async function startInMemoryServer(fixtureRoutes = {}) {
     .use(express.json(), multer().single('file'))
     .use(createRouter(store, fixtureRoutes))
     .use(createRouter(store, publicRoutes))
-    .use(createRouter(store, authenticatedRoutes, authenticate))
+    .use(createRouter(store, authenticatedRoutes, authenticateRequest))
     .use(({method, path}) => {
       unhandledRequests.push(`${method} ${path}`);
       throw new DomainError('not_found', `No route matches ${method} ${path}`);

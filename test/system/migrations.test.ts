@@ -10,7 +10,8 @@ import {loadEnvironmentFile} from '../../server/src/core/runProgram';
 import {connectClient} from '../../server/src/database/connection';
 import {testEnvironment} from '../support/testServer';
 
-// Each file is the SQL of `pg_dump --no-owner --inserts` on the demo data, named after its last migration.
+// Each file is the SQL of `pg_dump --no-owner --inserts -N graphile_worker -N fake_processor`
+// on the demo data, named after its last migration.
 const FIXTURE_DIRECTORY = join(import.meta.dirname, '../fixtures/databases');
 
 async function runStatements(databaseUrl, text) {
