@@ -25,6 +25,7 @@ it("offers a scanned card's server on a new phone, then picks up by scan and ret
   await scanCode(card.url);
   await screen.findByText('Connect to this server?');
   await pressControl('Connect');
+  await screen.findByText(/^Scan an item to borrow/);
   await scanCode(buildItemUrl(server.url, item.qrCode));
   await pressControl('Return');
   await screen.findByText('Tripod is returned.');
