@@ -65,7 +65,7 @@ export const groups: typeof en = {
       UsageReport: 'よく使われる物、使われない物',
       Payments: '料金と返金',
       AuditLog: '誰がいつ何を変更したか',
-      GroupSettings: '名前、返却方法、入金先口座',
+      GroupSettings: '名前、返却方法、入金口座',
     },
   },
   errors: {

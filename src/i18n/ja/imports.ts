@@ -26,7 +26,7 @@ export const imports: typeof en = {
     isbn: 'ISBN',
     author: '著者',
     publisher: '出版社',
-    maxDays: '最大日数',
+    maxDays: '最長貸出日数',
     stock: '在庫数',
     hourly: '時間貸し',
     price: '1日あたりの料金',

@@ -71,7 +71,7 @@ export const items: typeof en = {
     unlike: 'いいねを取り消す',
     printQr: 'QRを印刷',
     viewPhoto: '写真を表示',
-    maxDays: '最長貸出期間',
+    maxDays: '最長貸出日数',
     lendingUnit: '貸出単位',
     byDay: '日単位',
     byDayOrHour: '日単位・時間単位',

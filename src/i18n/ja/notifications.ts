@@ -19,7 +19,7 @@ export const notifications: typeof en = {
     adminTasks: '管理者の対応が必要な返却と貸出',
   },
   unsubscribe: {
-    title: 'この種類のメールを停止しますか?',
+    title: 'この種類のメールを停止しますか？',
     message: '通知は引き続きアプリで確認できます。',
     action: '配信を停止',
     doneTitle: '配信を停止しました',

@@ -9,7 +9,7 @@ export const payments: typeof en = {
   loadFailed: '決済ページを読み込めませんでした',
   paidOn: '{{time}} に {{amount}} を支払い済み',
   settlement: '決済手数料 {{fee}} · グループの受取額 {{net}}',
-  noSettlement: '全額返金済み(決済手数料なし)',
+  noSettlement: '全額返金済み（決済手数料なし）',
   emptyTitle: '支払いはまだありません',
   emptyMessage: 'アイテムに料金を設定すると、支払いがここに表示されます。',
   statuses: {
@@ -45,7 +45,7 @@ export const payments: typeof en = {
   refund: {
     start: '返金する',
     retry: '返金を再試行',
-    confirmTitle: '{{amount}} を返金しますか?',
+    confirmTitle: '{{amount}} を返金しますか？',
     confirmMessage:
       '借りた人のカードに全額を返金します。この操作は取り消せません。',
   },
@@ -56,7 +56,7 @@ export const payments: typeof en = {
     continue: '続ける',
     checkStatus: '状況を確認',
     replace: '別の口座を使う',
-    replaceTitle: '別の入金口座を使いますか?',
+    replaceTitle: '別の入金口座を使いますか？',
     replaceMessage:
       '新しい口座の準備ができ次第、支払いはその口座に入金され、ほかの管理者に通知されます。',
     unfinished: '入金口座の設定がまだ完了していません。',

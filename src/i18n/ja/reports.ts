@@ -16,7 +16,7 @@ export const reports: typeof en = {
   noLoans: 'この期間の貸出はありません。',
   noReturns: 'この期間の貸出には、返却済みや期限切れのものがまだありません。',
   noItems: 'このグループにはまだアイテムがありません。',
-  downloadHistory: '貸出履歴をダウンロード(CSV)',
+  downloadHistory: '貸出履歴をダウンロード（CSV）',
   feed: {
     title: 'カレンダー',
     introduction: '予約と返却日をお使いのカレンダーアプリで確認できます。',
@@ -27,7 +27,7 @@ export const reports: typeof en = {
     copied: 'リンクをコピーしました',
     copyFailed: 'コピーできませんでした。リンクを選択してコピーしてください。',
     revoke: '無効にする',
-    revokeTitle: 'カレンダーのリンクを無効にしますか?',
+    revokeTitle: 'カレンダーのリンクを無効にしますか？',
     revokeMessage:
       'このリンクを使っているカレンダーは更新されなくなります。新しいリンクはいつでも作成できます。',
   },
@@ -53,8 +53,8 @@ export const reports: typeof en = {
         restored: '「{{itemName}}」を復元',
         shared: '「{{itemName}}」をグループ間で共有',
         unshared: '「{{itemName}}」の共有を解除',
-        blocked: '「{{itemName}}」の貸出不可日を追加',
-        unblocked: '「{{itemName}}」の貸出不可日を解除',
+        blocked: '「{{itemName}}」の予約不可日を追加',
+        unblocked: '「{{itemName}}」の予約不可日を解除',
       },
       membership: {
         joined: '{{name}}さんが参加',

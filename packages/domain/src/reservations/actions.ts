@@ -37,9 +37,16 @@ export function listReservationActions({
     access.isOwn && !access.isAccessRevoked && !item.isArchived;
   const isExtensible = canApplyTransition('extend', status);
   const isFree = isFreeReservation(reservation, item);
+  // Starting early would add paid days, or stretch an hourly loan over midnight.
+  const isTooEarly = reservation.isHourly
+    ? now < reservation.start - DAY_MS
+    : reservation.fee > 0 && now < reservation.start;
   const isAllowed: Record<ReservationAction, boolean> = {
     pay: access.isOwn && canApplyTransition('pay', status),
-    pickup: canApplyTransition('pickup', status) && now < reservation.end,
+    pickup:
+      canApplyTransition('pickup', status) &&
+      !isTooEarly &&
+      now < reservation.end,
     return: canApplyTransition('return', status),
     confirm: access.isManager && canApplyTransition('confirm', status),
     reject: access.isManager && canApplyTransition('reject', status),

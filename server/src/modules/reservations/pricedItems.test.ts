@@ -48,7 +48,7 @@ it('keeps the fee after a price change, and offers a follow-on in place of an ex
     status: 'reserved',
     fee: 400,
     paymentSecondsLeft: null,
-    actions: ['pickup', 'cancel', 'reserveFollowOn'],
+    actions: ['cancel', 'reserveFollowOn'],
   });
   expect(
     formatOutcome(

@@ -43,7 +43,9 @@ export function SharedItemCard({
 
   return (
     <Card title={t('items.sharing.title', {groupName: group.name})}>
-      <Text color="secondaryText">{t('items.sharing.explanation')}</Text>
+      {!item.canEdit && (
+        <Text color="secondaryText">{t('items.sharing.explanation')}</Text>
+      )}
       <FolderField
         groupId={group.id}
         value={item.groups.find(({id}) => id === group.id)?.folderId ?? null}
