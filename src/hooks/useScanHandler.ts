@@ -10,6 +10,7 @@ import {hasErrorCode} from '../utils/ApiError';
 import {useApiMutation, type ApiMutation} from './useApiMutation';
 import {useConnectServer} from './useAuth';
 import {useCardSignIn} from './useCardSignIn';
+import {useGroups} from './useGroups';
 
 /** Why a code opened nothing, with the values for its message. */
 export interface ScanRefusal {
@@ -42,13 +43,18 @@ export function useScanHandler(
   const confirm = useConfirm();
   const {profile, serverUrl} = useSession();
   const connection = useConnectServer();
+  const {refetch: refetchGroups} = useGroups();
   const cardSignIn = useCardSignIn();
 
   async function openBook(isbn: string): Promise<ScanRefusal | null> {
-    if (!profile || !groupId) {
+    // A book can be scanned right after a card, before the session's groups have loaded.
+    const bookGroupId =
+      groupId ??
+      (profile && (await refetchGroups({cancelRefetch: false})).data?.[0]?.id);
+    if (!profile || !bookGroupId) {
       return {reason: profile ? 'groupRequired' : 'signInRequired'};
     }
-    const item = await fetchItemByIsbn(groupId, isbn);
+    const item = await fetchItemByIsbn(bookGroupId, isbn);
     if (!item) {
       return {reason: 'bookNotFound', isbn};
     }
