@@ -147,18 +147,22 @@ test('a card session warns, and ends after 2 minutes without input', async ({
 }) => {
   const card = await (await server.createGroup()).addCard('Mia');
   const warning = page.getByText('Are you still there?');
-  await page.clock.install();
+  // Date.now is fixed between steps while timers keep running, so no step races a timer.
+  let nowMs = Date.now();
+  const advanceTime = elapsedMs =>
+    page.clock.setFixedTime((nowMs += elapsedMs));
+  await advanceTime(0);
   await openCardLink(page, server, card);
   const session = await copySession(page, server);
 
-  await page.clock.fastForward(91_000);
+  await advanceTime(91_000);
   await expect(warning).toBeVisible();
   await getButton(page, 'Keep going').click();
-  await page.clock.fastForward(60_000);
+  await advanceTime(60_000);
   await expect(warning).toBeHidden();
-  await page.clock.fastForward(31_000);
+  await advanceTime(31_000);
   await expect(warning).toBeVisible();
-  await page.clock.fastForward(30_000);
+  await advanceTime(30_000);
 
   await expectSignedOut(page);
   await expect.poll(async () => (await session.get('/me')).status).toBe(401);
@@ -169,13 +173,12 @@ test('a card session survives a reload, but not a launch after the idle timeout'
   server,
 }) => {
   const card = await (await server.createGroup()).addCard('Mia');
-  await page.clock.install();
   await openCardLink(page, server, card);
   await page.reload();
   await expect(getSessionBar(page)).toContainText('Mia');
 
   await page.goto('/health');
-  await page.clock.fastForward(121_000);
+  await page.clock.setFixedTime(Date.now() + 121_000);
   await page.goto('/app/loans');
 
   await expectSignedOut(page);
