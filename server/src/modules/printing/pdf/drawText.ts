@@ -1,11 +1,9 @@
-import type {SheetFont} from './fonts';
 import type {Box} from './geometry';
 import {
   fitText,
   LINE_HEIGHT,
-  measureLine,
   type FontRange,
-  type Glyph,
+  type TextLayout,
 } from './textLayout';
 
 export const PRINT_COLORS = {
@@ -19,35 +17,44 @@ export interface TextStyle extends FontRange {
   isCentered?: boolean;
 }
 
-function splitFontRuns(line: Glyph[]): {font: SheetFont; text: string}[] {
-  const runs: {font: SheetFont; text: string}[] = [];
-  for (const {font, character} of line) {
-    const run = runs.at(-1);
-    if (run?.font === font) {
-      run.text += character;
-    } else {
-      runs.push({font, text: character});
-    }
-  }
-  return runs;
+/** The group name and the instruction repeat in every cell of a document. */
+const layoutCaches = new WeakMap<PDFKit.PDFDocument, Map<string, TextLayout>>();
+
+function getCachedLayout(
+  document: PDFKit.PDFDocument,
+  text: string,
+  {width, height}: Box,
+  style: FontRange,
+): TextLayout {
+  const cache = layoutCaches.get(document) ?? new Map<string, TextLayout>();
+  const key = JSON.stringify([text, width, height, style]);
+  const layout = cache.get(key) ?? fitText(text, {width, height}, style);
+  layoutCaches.set(document, cache.set(key, layout));
+  return layout;
 }
 
-/** Draws text inside box, centred vertically. */
+/** Draws text inside box, centred vertically. Right-to-left lines align with the right edge of the widest one. */
 export function drawText(
   document: PDFKit.PDFDocument,
   text: string,
   box: Box,
   style: TextStyle,
 ): void {
-  const {fontSize, lines} = fitText(text, box, style);
+  const {fontSize, isRightToLeft, lines} = getCachedLayout(
+    document,
+    text,
+    box,
+    style,
+  );
   const lineHeight = fontSize * LINE_HEIGHT;
   const top = box.y + (box.height - lines.length * lineHeight) / 2;
+  const maxLineWidth = Math.max(...lines.map(({width}) => width));
   document.fillColor(style.color ?? PRINT_COLORS.text).fontSize(fontSize);
-  lines.forEach((line, lineIndex) => {
+  lines.forEach(({runs, width}, lineIndex) => {
     const baseline = top + lineIndex * lineHeight + fontSize;
-    const unusedWidth = box.width - measureLine(line) * fontSize;
-    let x = box.x + (style.isCentered ? unusedWidth / 2 : 0);
-    for (const run of splitFontRuns(line)) {
+    const indent = isRightToLeft ? maxLineWidth - width : 0;
+    let x = box.x + (style.isCentered ? (box.width - width) / 2 : indent);
+    for (const run of runs) {
       document.font(run.font.bytes).text(run.text, x, baseline, {
         lineBreak: false,
         baseline: 'alphabetic',

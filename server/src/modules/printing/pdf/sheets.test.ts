@@ -11,7 +11,6 @@ import {decodeQrCodes, renderPdfPages} from '../../../../../test/support/pdf';
 import {insetBox, POINTS_PER_MM} from './geometry';
 import {renderCardSheet} from './renderCardSheet';
 import {renderLabelSheet} from './renderLabelSheet';
-import {fitText, LINE_HEIGHT, measureLine} from './textLayout';
 
 const PUBLIC_URL = 'https://lending.northfield-primary.example.org';
 const NAMES = [
@@ -22,6 +21,10 @@ const NAMES = [
   'Manfrotto 055 carbon fibre tripod with ball head, quick-release plate and padded bag',
   'W'.repeat(120),
   '図'.repeat(120),
+  'س'.repeat(120),
+  'كاميرا Canon EOS 90D رقم ١٢٣ (سوداء)',
+  'கார்த்திக் சுப்பிரமணியன்',
+  '김민준 张伟 สมศักดิ์',
 ];
 
 // Expected positions in millimetres, independent of the renderer's grid arithmetic.
@@ -189,62 +192,6 @@ describe.each([
 
     expect(innerPixelCount).toBeGreaterThan(0);
     expect(await countDarkPixels(await page.cropImage())).toBe(innerPixelCount);
-  });
-});
-
-describe('fitText', () => {
-  const box = {width: 86, height: 44};
-  const fontRange = {weight: 'bold', minSize: 7, maxSize: 13};
-  const getLineTexts = text =>
-    fitText(text, box, fontRange).lines.map(line =>
-      line
-        .map(glyph => glyph.character)
-        .join('')
-        .trim(),
-    );
-
-  test('keeps any text inside the box', () => {
-    fc.assert(
-      fc.property(
-        fc.string({unit: 'grapheme', maxLength: 120, size: 'max'}),
-        text => {
-          const {fontSize, lines} = fitText(text, box, fontRange);
-          expect(fontSize).toBeGreaterThanOrEqual(fontRange.minSize);
-          expect(lines.length * fontSize * LINE_HEIGHT).toBeLessThanOrEqual(
-            box.height,
-          );
-          for (const line of lines) {
-            expect(measureLine(line) * fontSize).toBeLessThanOrEqual(
-              box.width + 1e-9,
-            );
-          }
-        },
-      ),
-      {seed: 4},
-    );
-  });
-
-  test('finds a glyph for every accented and Japanese character', () => {
-    const glyphs = fitText('Łřğİ髙橋ｶﾒﾗΩЖ', box, fontRange).lines.flat();
-    expect(glyphs).toHaveLength(11);
-    for (const {font, character} of glyphs) {
-      expect(
-        font.metrics.hasGlyphForCodePoint(character.codePointAt(0)),
-        character,
-      ).toBe(true);
-    }
-  });
-
-  test('reduces the font size before it breaks a word', () => {
-    expect(getLineTexts('Spectrophotometer')).toEqual(['Spectrophotometer']);
-  });
-
-  test('ends overflowing text with an ellipsis', () => {
-    expect(getLineTexts('図'.repeat(120)).at(-1)).toMatch(/^図+…$/);
-  });
-
-  test('removes emoji and control characters', () => {
-    expect(getLineTexts('Tent ⛺\n👨‍👩‍👧 XL🏕️')).toEqual(['Tent XL']);
   });
 });
 

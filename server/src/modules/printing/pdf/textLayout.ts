@@ -1,17 +1,11 @@
-import {LineBreaker} from 'linebreak';
-import {selectFont, type FontWeight, type SheetFont} from './fonts';
+import type {FontWeight} from './fonts';
 import type {Box} from './geometry';
+import {measureRun, reorderRuns, splitRuns, type TextRun} from './textRuns';
+import {segmentText, type Grapheme} from './textSegmentation';
 
 /** As a multiple of the font size. */
 export const LINE_HEIGHT = 1.25;
 const FONT_SIZE_STEP = 0.5;
-
-export interface Glyph {
-  character: string;
-  font: SheetFont;
-  /** As a multiple of the font size, without kerning. */
-  advance: number;
-}
 
 export interface FontRange {
   weight: FontWeight;
@@ -21,65 +15,101 @@ export interface FontRange {
 
 export interface TextLayout {
   fontSize: number;
-  lines: Glyph[][];
+  isRightToLeft: boolean;
+  /** runs are ordered from left to right, and width is in points. */
+  lines: {runs: TextRun[]; width: number}[];
 }
 
-/** Removes emoji and invisible characters, which the fonts cannot draw, and collapses white space. */
-function sanitizeText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\p{Emoji_Presentation}\p{Default_Ignorable_Code_Point}]/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+/** A word or a line. Its widths are multiples of the font size. */
+interface Span {
+  graphemes: Grapheme[];
+  /** Excludes trailing spaces. */
+  width: number;
+  trailingSpaceWidth: number;
 }
 
-function createGlyphs(text: string, weight: FontWeight): Glyph[] {
-  return Array.from(text).flatMap(character => {
-    const codePoint = character.codePointAt(0) ?? 0;
-    const font = selectFont(codePoint, weight);
-    const {id, advanceWidth} = font.metrics.glyphForCodePoint(codePoint);
-    const isMissingPictograph =
-      id === 0 && /\p{Extended_Pictographic}/u.test(character);
-    return isMissingPictograph
-      ? []
-      : {character, font, advance: advanceWidth / font.metrics.unitsPerEm};
-  });
-}
-
-/** A trailing space has no width. */
-export function measureLine(glyphs: Glyph[]): number {
-  const visibleGlyphs =
-    glyphs.at(-1)?.character === ' ' ? glyphs.slice(0, -1) : glyphs;
-  return visibleGlyphs.reduce((width, glyph) => width + glyph.advance, 0);
-}
-
-/** A word wider than maxWidth is broken between glyphs. */
-function wrapWords(words: Glyph[][], maxWidth: number): Glyph[][] {
-  const segments = words.flatMap(word =>
-    measureLine(word) > maxWidth ? word.map(glyph => [glyph]) : [word],
+function trimTrailingSpaces(graphemes: Grapheme[]): Grapheme[] {
+  return graphemes.slice(
+    0,
+    graphemes.findLastIndex(({text}) => text !== ' ') + 1,
   );
-  const lines: Glyph[][] = [];
-  for (const segment of segments) {
-    const line = lines.at(-1);
-    if (line && measureLine([...line, ...segment]) <= maxWidth) {
-      line.push(...segment);
+}
+
+function measureGraphemes(graphemes: Grapheme[]): number {
+  return splitRuns(graphemes).reduce((sum, run) => sum + measureRun(run), 0);
+}
+
+function createSpan(graphemes: Grapheme[]): Span {
+  const visibleGraphemes = trimTrailingSpaces(graphemes);
+  return {
+    graphemes,
+    width: measureGraphemes(visibleGraphemes),
+    trailingSpaceWidth: measureGraphemes(
+      graphemes.slice(visibleGraphemes.length),
+    ),
+  };
+}
+
+/** Splits word between graphemes into spans no wider than maxWidth. */
+function* breakWord(word: Span, maxWidth: number): Generator<Span> {
+  if (word.width <= maxWidth) {
+    yield word;
+    return;
+  }
+  let span = createSpan([]);
+  for (const grapheme of word.graphemes) {
+    const extendedSpan = createSpan([...span.graphemes, grapheme]);
+    if (extendedSpan.width <= maxWidth || span.graphemes.length === 0) {
+      span = extendedSpan;
     } else {
-      lines.push([...segment]);
+      yield span;
+      span = createSpan([grapheme]);
+    }
+  }
+  yield span;
+}
+
+/** Returns at most maxLineCount + 1 lines. */
+function wrapWords(
+  words: Span[],
+  maxWidth: number,
+  maxLineCount: number,
+): Span[] {
+  const lines: Span[] = [];
+  for (const word of words) {
+    for (const span of breakWord(word, maxWidth)) {
+      const line = lines.at(-1);
+      const width = line
+        ? line.width + line.trailingSpaceWidth + span.width
+        : Infinity;
+      if (line && width <= maxWidth) {
+        lines[lines.length - 1] = {
+          ...span,
+          graphemes: [...line.graphemes, ...span.graphemes],
+          width,
+        };
+      } else if (lines.push(span) > maxLineCount) {
+        return lines;
+      }
     }
   }
   return lines;
 }
 
-function appendEllipsis(
-  line: Glyph[],
+function truncateLine(
+  {graphemes}: Span,
+  ellipsis: Grapheme[],
   maxWidth: number,
-  weight: FontWeight,
-): Glyph[] {
-  const glyphs = [...line, ...createGlyphs('…', weight)];
-  while (glyphs.length > 1 && measureLine(glyphs) > maxWidth) {
-    glyphs.splice(-2, 1);
+): Span {
+  for (let length = graphemes.length; ; length--) {
+    const line = createSpan([
+      ...trimTrailingSpaces(graphemes.slice(0, length)),
+      ...ellipsis,
+    ]);
+    if (line.width <= maxWidth || length === 0) {
+      return line;
+    }
   }
-  return glyphs;
 }
 
 /**
@@ -91,27 +121,40 @@ export function fitText(
   box: Pick<Box, 'width' | 'height'>,
   {weight, minSize, maxSize}: FontRange,
 ): TextLayout {
-  const words = Array.from(new LineBreaker(sanitizeText(text)), ({substring}) =>
-    createGlyphs(substring, weight),
-  );
-  const maxWordWidth = Math.max(0, ...words.map(measureLine));
+  const {words, isRightToLeft} = segmentText(text, weight);
+  const spans = words.map(createSpan);
+  const maxWordWidth = Math.max(0, ...spans.map(({width}) => width));
   const getMaxLineCount = (fontSize: number): number =>
     Math.floor(box.height / (fontSize * LINE_HEIGHT));
+  const createLayout = (fontSize: number, lines: Span[]): TextLayout => ({
+    fontSize,
+    isRightToLeft,
+    lines: lines.map(({graphemes, width}) => ({
+      runs: reorderRuns(splitRuns(trimTrailingSpaces(graphemes))),
+      width: width * fontSize,
+    })),
+  });
 
   for (let fontSize = maxSize; fontSize > minSize; fontSize -= FONT_SIZE_STEP) {
     if (maxWordWidth * fontSize <= box.width) {
-      const lines = wrapWords(words, box.width / fontSize);
-      if (lines.length <= getMaxLineCount(fontSize)) {
-        return {fontSize, lines};
+      const maxLineCount = getMaxLineCount(fontSize);
+      const lines = wrapWords(spans, box.width / fontSize, maxLineCount);
+      if (lines.length <= maxLineCount) {
+        return createLayout(fontSize, lines);
       }
     }
   }
 
   const maxWidth = box.width / minSize;
-  const allLines = wrapWords(words, maxWidth);
-  const lines = allLines.slice(0, getMaxLineCount(minSize));
-  if (lines.length < allLines.length) {
-    lines.push(appendEllipsis(lines.pop() ?? [], maxWidth, weight));
+  const maxLineCount = getMaxLineCount(minSize);
+  const lines = wrapWords(spans, maxWidth, maxLineCount);
+  const isOverflowing = lines.splice(maxLineCount).length > 0;
+  const lastLine = isOverflowing && lines.pop();
+  if (lastLine) {
+    const ellipsis = segmentText('…', weight)
+      .words.flat()
+      .map(grapheme => ({...grapheme, bidiLevel: Number(isRightToLeft)}));
+    lines.push(truncateLine(lastLine, ellipsis, maxWidth));
   }
-  return {fontSize: minSize, lines};
+  return createLayout(minSize, lines);
 }
