@@ -2,12 +2,9 @@ import pg from 'pg';
 import {ConfigError} from '../server/src/core/config';
 import {connectClient, getSqlState} from '../server/src/database/connection';
 
+const DEV_DATABASE_NAME = 'lendcrate_dev';
 const INVALID_CATALOG_NAME = '3D000';
 const INSUFFICIENT_PRIVILEGE = '42501';
-
-export function getDevDatabaseUrl(): string {
-  return process.env.DATABASE_URL || 'postgres://localhost/lendcrate_dev';
-}
 
 function replaceDatabaseName(
   databaseUrl: string,
@@ -18,27 +15,53 @@ function replaceDatabaseName(
   return url.href;
 }
 
-function getQuotedName(databaseUrl: string): string {
-  return pg.escapeIdentifier(
-    decodeURIComponent(new URL(databaseUrl).pathname.slice(1)),
-  );
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function runMaintenanceStatement(
-  databaseUrl: string,
-  statement: string,
-): Promise<void> {
-  const client = await connectClient(
-    replaceDatabaseName(databaseUrl, 'postgres'),
-  );
+export function getDevDatabaseUrl(): string {
+  const databaseUrl = process.env.DATABASE_URL || 'postgres://localhost';
+  if (!/^postgres(ql)?:\/\//.test(databaseUrl) || !URL.canParse(databaseUrl)) {
+    throw new ConfigError(
+      'DATABASE_URL must have the form postgres://USER:PASSWORD@HOST:PORT/DATABASE, with #, / and ? in PASSWORD percent-encoded.',
+    );
+  }
+  return getDatabaseName(databaseUrl)
+    ? databaseUrl
+    : replaceDatabaseName(databaseUrl, DEV_DATABASE_NAME);
+}
+
+function connectMaintenanceClient(databaseUrl: string): Promise<pg.Client> {
+  return connectClient(replaceDatabaseName(databaseUrl, 'postgres'));
+}
+
+async function createDatabase(databaseUrl: string): Promise<void> {
+  const client = await connectMaintenanceClient(databaseUrl);
   try {
-    await client.query(statement);
+    await client.query(
+      `create database ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} template template0 encoding 'UTF8'`,
+    );
   } catch (error) {
     throw getSqlState(error) === INSUFFICIENT_PRIVILEGE
       ? new ConfigError(
           `PostgreSQL user "${client.user}" cannot create databases. Run ALTER ROLE "${client.user}" CREATEDB as a superuser, or set DATABASE_URL to a user that has CREATEDB.`,
         )
       : error;
+  } finally {
+    await client.end();
+  }
+}
+
+async function dropDatabase(databaseUrl: string): Promise<void> {
+  const databaseName = getDatabaseName(databaseUrl);
+  const client = await connectMaintenanceClient(databaseUrl);
+  try {
+    // WITH (FORCE) fails for a non-superuser while an autovacuum worker is connected.
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [databaseName],
+    );
+    await client.query(`drop database ${pg.escapeIdentifier(databaseName)}`);
   } finally {
     await client.end();
   }
@@ -53,10 +76,7 @@ export async function createDatabaseIfMissing(
     if (getSqlState((error as Error).cause) !== INVALID_CATALOG_NAME) {
       throw error;
     }
-    await runMaintenanceStatement(
-      databaseUrl,
-      `create database ${getQuotedName(databaseUrl)} template template0 encoding 'UTF8'`,
-    );
+    await createDatabase(databaseUrl);
   }
 }
 
@@ -71,13 +91,6 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
     getDevDatabaseUrl(),
     `lendcrate_tmp_${crypto.randomUUID().replaceAll('-', '')}`,
   );
-  await createDatabaseIfMissing(databaseUrl);
-  return {
-    databaseUrl,
-    drop: () =>
-      runMaintenanceStatement(
-        databaseUrl,
-        `drop database ${getQuotedName(databaseUrl)} with (force)`,
-      ),
-  };
+  await createDatabase(databaseUrl);
+  return {databaseUrl, drop: () => dropDatabase(databaseUrl)};
 }
