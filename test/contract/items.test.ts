@@ -2,6 +2,7 @@ import {itemImportResultSchema, itemSchema} from '@lendcrate/domain';
 import {readFileSync} from 'node:fs';
 import {expect, it} from 'vitest';
 import {buildFileForm} from '../../dev/apiClient';
+import {listItemNames} from '../support/items';
 import {buildDays} from '../support/lending';
 import {buildErrorResponse, describeContract} from './describeContract';
 import {setUpGroup} from './publicApi';
@@ -9,11 +10,6 @@ import {setUpGroup} from './publicApi';
 const cleanCsv = readFileSync(
   new URL('../fixtures/imports/items_clean.csv', import.meta.url),
 );
-
-async function listItemNames(group, query) {
-  const {body} = await group.admin.get(`/groups/${group.id}/items?${query}`);
-  return body.data.map(item => item.name);
-}
 
 async function importCsv(group, content, query = '') {
   const {body} = await group.admin.post(
@@ -59,7 +55,7 @@ describeContract('items', server => {
       }),
     );
     expect(await member.post('/items', input)).toMatchObject({status: 403});
-    expect(await listItemNames(group, '')).toEqual([]);
+    expect(await listItemNames(group)).toEqual([]);
   });
 
   it('filters, sorts and pages the list', async () => {
@@ -119,7 +115,7 @@ describeContract('items', server => {
     const group = await setUpGroup(server);
 
     const preview = await importCsv(group, cleanCsv, 'dryRun=true');
-    expect(await listItemNames(group, '')).toEqual([]);
+    expect(await listItemNames(group)).toEqual([]);
     const result = await importCsv(group, cleanCsv);
     for (const counts of [preview, result]) {
       expect(counts).toMatchObject({

@@ -1,8 +1,9 @@
 // Test data through the HTTP API alone, so that it works on both servers and in Jest.
 import {randomUUID} from 'node:crypto';
 import {createApiClient, requireSuccess} from '../../dev/apiClient';
+import {createTestGroup} from '../support/testGroup';
 
-export async function signUpUser(server, displayName = 'Ada Okafor') {
+export async function signUpUser(server, displayName = 'Test user') {
   const email = `${randomUUID()}@example.org`;
   await requireSuccess(
     server.anonymous.post('/auth/signup', {email, displayName}),
@@ -21,43 +22,12 @@ export async function signInCard(server, {cardToken}) {
   return {...createApiClient(server.url, tokens.accessToken), tokens};
 }
 
-export async function setUpGroup(server, fields = {}) {
-  const admin = await signUpUser(server);
-  const group = await requireSuccess(
-    admin.post('/groups', {
-      name: 'Film club',
-      timeZone: 'UTC',
-      currency: 'EUR',
-      ...fields,
-    }),
-  );
-  return {
-    ...group,
-    admin,
-    createItem: (itemFields = {}) =>
-      requireSuccess(
-        admin.post('/items', {
-          name: 'Tripod',
-          groupIds: [group.id],
-          ...itemFields,
-        }),
-      ),
-    issueCard: (cardLabel = 'Desk 1') =>
-      requireSuccess(admin.post(`/groups/${group.id}/cards`, {cardLabel})),
-    /** Resolves to the response, whatever its status. */
-    reserveItem: (borrower, item, reservationFields) =>
-      borrower.post('/reservations', {
-        itemId: item.id,
-        groupId: group.id,
-        ...reservationFields,
-      }),
-    async addMember(displayName = 'Ben Ito') {
-      const member = await signUpUser(server, displayName);
-      const {token} = await requireSuccess(
-        admin.post(`/groups/${group.id}/invitations`),
-      );
-      await requireSuccess(member.post('/groups/join', {token}));
-      return member;
+export function setUpGroup(server, fields = {}) {
+  return createTestGroup(
+    {
+      createUser: displayName => signUpUser(server, displayName),
+      createCardClient: card => signInCard(server, card),
     },
-  };
+    fields,
+  );
 }

@@ -146,7 +146,7 @@ describeContract('reservations', server => {
     ).toMatchObject({
       availableQty: 1,
       reservations: [
-        {borrowerName: 'Ben Ito', isOwn: true, ...buildDays(1, 5)},
+        {borrowerName: 'Group member', isOwn: true, ...buildDays(1, 5)},
       ],
     });
     expect(itemLendingSchema.parse(await getBody('lending'))).toMatchObject({

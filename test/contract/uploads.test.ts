@@ -1,22 +1,15 @@
 import sharp from 'sharp';
 import {expect, it} from 'vitest';
-import {buildFileForm} from '../../dev/apiClient';
+import {createImage, requestUpload} from '../support/images';
 import {buildErrorResponse, describeContract} from './describeContract';
 import {setUpGroup, signUpUser} from './publicApi';
 
-const png = await sharp({
-  create: {width: 40, height: 30, channels: 3, background: 'blue'},
-})
-  .png()
-  .toBuffer();
-
-const uploadFile = (client, purpose, content = png) =>
-  client.post('/uploads', buildFileForm('photo.png', content, {purpose}));
+const png = await createImage(40, 30).png().toBuffer();
 
 describeContract('uploads and support', server => {
   it('serves an uploaded item photo without credentials', async () => {
     const group = await setUpGroup(server);
-    const {status, body} = await uploadFile(group.admin, 'item');
+    const {status, body} = await requestUpload(group.admin, png, 'item');
     expect(status).toBe(201);
 
     const {photoUrl} = await group.createItem({photoUrl: body.url});
@@ -29,13 +22,13 @@ describeContract('uploads and support', server => {
 
   it('refuses a non-image, an unknown purpose and an anonymous caller', async () => {
     const user = await signUpUser(server);
-    expect(await uploadFile(user, 'item', 'plain text')).toMatchObject(
+    expect(await requestUpload(user, 'plain text')).toMatchObject(
       buildErrorResponse(422, 'invalid_image'),
     );
-    expect(await uploadFile(user, 'avatar')).toMatchObject(
+    expect(await requestUpload(user, png, 'avatar')).toMatchObject(
       buildErrorResponse(422, 'validation_failed'),
     );
-    expect(await uploadFile(server.anonymous, 'item')).toMatchObject({
+    expect(await requestUpload(server.anonymous, png, 'item')).toMatchObject({
       status: 401,
     });
   });
@@ -43,7 +36,7 @@ describeContract('uploads and support', server => {
   it("creates a support ticket that has a subject and only its author's screenshot", async () => {
     const author = await signUpUser(server);
     const otherUser = await signUpUser(server);
-    const {body: upload} = await uploadFile(author, 'support');
+    const {body: upload} = await requestUpload(author, png, 'support');
     const ticket = {
       subject: 'Scanner',
       body: 'The preview is black.',

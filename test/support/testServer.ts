@@ -1,10 +1,11 @@
-import {createApiClient, requireSuccess} from '../../dev/apiClient';
+import {createApiClient} from '../../dev/apiClient';
 import {createTemporaryDatabase} from '../../dev/databases';
 import {DEFAULT_BEHAVIOUR} from '../../dev/fakes/processor/processor';
 import {runJobsToCompletion, waitForIdleQueue} from '../../dev/jobControl';
 import {startDevServer} from '../../dev/startDevServer';
 import {createSessionClient, createUserClient} from '../../dev/userClients';
 import {loadEnvironmentFile} from '../../server/src/core/runProgram';
+import {createTestGroup} from './testGroup';
 
 /** A Monday. Every test starts at this instant. */
 export const START_TIME = '2027-03-01T09:00:00Z';
@@ -42,6 +43,8 @@ export async function startTestServer({environment = {}, ...options} = {}) {
 
   const createUser = (displayName = 'Test user', fields = {}) =>
     createUserClient(context, url, {displayName, ...fields});
+  const createCardClient = ({id}) =>
+    createSessionClient(context, url, {actorId: id, isCard: true});
 
   async function listMails(to?: string) {
     await waitForIdleQueue(runtime);
@@ -72,62 +75,8 @@ export async function startTestServer({environment = {}, ...options} = {}) {
       return (await context.db.$client.query(text, values)).rows;
     },
 
-    /** Returns the group with `admin`, a client, and functions that populate it. */
-    async createGroup({admin: existingAdmin = undefined, ...fields} = {}) {
-      const admin = existingAdmin ?? (await createUser('Group admin'));
-      const group = await requireSuccess(
-        admin.post('/groups', {
-          name: 'Film club',
-          timeZone: 'UTC',
-          currency: 'EUR',
-          ...fields,
-        }),
-      );
-      return {
-        ...group,
-        admin,
-        createItem: (itemFields = {}) =>
-          requireSuccess(
-            admin.post('/items', {
-              name: 'Tripod',
-              groupIds: [group.id],
-              ...itemFields,
-            }),
-          ),
-
-        /** userOrName is a client, or the name of a new account. */
-        async addMember(userOrName = 'Group member', role = 'member') {
-          const user =
-            typeof userOrName === 'string'
-              ? await createUser(userOrName)
-              : userOrName;
-          const {token} = await requireSuccess(
-            admin.post(`/groups/${group.id}/invitations`),
-          );
-          const {membershipId} = await requireSuccess(
-            user.post('/groups/join', {token}),
-          );
-          if (role !== 'member') {
-            await requireSuccess(
-              admin.patch(`/memberships/${membershipId}`, {role}),
-            );
-          }
-          return {...user, membershipId};
-        },
-
-        /** Returns a client that is signed in as a new card. */
-        async addCard(cardLabel = 'Desk 1') {
-          const {id, cardToken} = await requireSuccess(
-            admin.post(`/groups/${group.id}/cards`, {cardLabel}),
-          );
-          const client = await createSessionClient(context, url, {
-            actorId: id,
-            isCard: true,
-          });
-          return {...client, membershipId: id, cardToken, cardLabel};
-        },
-      };
-    },
+    createGroup: (fields = {}) =>
+      createTestGroup({createUser, createCardClient}, fields),
 
     async stop() {
       await devServer.stop();
