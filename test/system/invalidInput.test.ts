@@ -2,12 +2,8 @@ import fc from 'fast-check';
 import {beforeAll, expect, it} from 'vitest';
 import * as z from 'zod';
 import {buildSample} from '../../dev/routeSamples';
-import {
-  listFields,
-  replaceField,
-  routeCases,
-  useSampleServer,
-} from './sampleServer';
+import {listFields, replaceField} from './sampleFields';
+import {routeCases, useSampleServer} from './sampleServer';
 
 const {createScope, sendRecordedSample} = useSampleServer();
 const RUNS_PER_FIELD = Number(process.env.RUNS_PER_FIELD ?? 6);

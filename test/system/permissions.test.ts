@@ -2,12 +2,8 @@ import {beforeAll, describe, expect, it} from 'vitest';
 import {buildSample} from '../../dev/routeSamples';
 import {PRIVATE_TEXT} from '../../dev/routeSamples/sampleScope';
 import {CALLER_NAMES, outcomesByRoute} from './permissionTable';
-import {
-  listFields,
-  replaceField,
-  routeCases,
-  useSampleServer,
-} from './sampleServer';
+import {listFields, replaceField} from './sampleFields';
+import {routeCases, useSampleServer} from './sampleServer';
 
 const {server, createScope, sendRecordedSample} = useSampleServer();
 const INVITATION_ROUTES = ['POST /groups/join', 'POST /invitations/preview'];
