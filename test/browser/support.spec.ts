@@ -1,19 +1,19 @@
 import {MAX_UPLOAD_BYTES} from '@lendcrate/domain';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {buildImageFile, expectImageWidth, pickImages} from './images';
+import {getButton} from './loanSteps';
 
 test('Support on Home mails a ticket with a screenshot, after refusing invalid input', async ({
   page,
   server,
 }) => {
   const group = await server.createGroup();
-  const getButton = name => page.getByRole('button', {name, exact: true});
   const imageField = page.getByRole('group', {name: 'Screenshot'});
   const screenshot = await buildImageFile();
   await openAs(page, group.admin, `groups/${group.id}`);
-  await getButton('Support').click();
+  await getButton(page, 'Support').click();
 
-  await getButton('Send').click();
+  await getButton(page, 'Send').click();
   await expect(page.getByText('This is required.')).toHaveCount(2);
   await page
     .getByRole('textbox', {name: 'Subject'})
@@ -34,14 +34,14 @@ test('Support on Home mails a ticket with a screenshot, after refusing invalid i
 
   await page.route('**/uploads', route => route.abort(), {times: 1});
   await pickImages(page, screenshot);
-  await getButton('Retry').click();
-  await getButton('Remove photo 1').click();
+  await getButton(page, 'Retry').click();
+  await getButton(page, 'Remove photo 1').click();
   await pickImages(page, screenshot);
-  await expectImageWidth(getButton('View photo 1'), 400);
-  await expect(getButton('Add photo')).toBeHidden();
+  await expectImageWidth(getButton(page, 'View photo 1'), 400);
+  await expect(getButton(page, 'Add photo')).toBeHidden();
   await expectNoAxeViolations(page);
 
-  await getButton('Send').click();
+  await getButton(page, 'Send').click();
   await expect(
     page.getByRole('heading', {name: 'Your message was sent'}),
   ).toBeVisible();
@@ -51,6 +51,6 @@ test('Support on Home mails a ticket with a screenshot, after refusing invalid i
     text: expect.stringContaining('The preview is black.'),
     attachmentNames: ['screenshot.jpg'],
   });
-  await getButton('Done').click();
+  await getButton(page, 'Done').click();
   await expect(page.getByRole('tab', {name: 'Film club'})).toBeVisible();
 });
