@@ -39,7 +39,7 @@ async function populateCache() {
 
 test('a cold start without the server shows cached data, disables Return, and can sign out', async () => {
   const adapters = await populateCache();
-  await server.stop();
+  server.setAvailable(false);
 
   await launchApp(adapters);
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
@@ -62,7 +62,7 @@ test('a cold start without the server shows cached data, disables Return, and ca
 
 test('the cache of one user is not restored for another', async () => {
   const adapters = await populateCache();
-  await server.stop();
+  server.setAvailable(false);
   await AsyncStorage.setItem(
     'lendcrate.session.profile',
     JSON.stringify({userId: 'other', actorId: 'other', displayName: 'Ben'}),

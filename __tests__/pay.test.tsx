@@ -13,7 +13,7 @@ const server = setUpServer({
   }),
 });
 
-it("leaves the WebView at the return URL, and takes the result from the server's state", async () => {
+it("reloads a failed WebView, leaves it at the return URL, and takes the result from the server's state", async () => {
   const group = await setUpGroup(server);
   const {body} = await group.reserveItem(
     group.admin,
@@ -31,6 +31,10 @@ it("leaves the WebView at the return URL, and takes the result from the server's
     user: group.admin,
     path: `reservations/${body.id}/pay`,
   });
+
+  fireEvent(await screen.findByTestId('checkout'), 'loadError');
+  await screen.findByText('The checkout didn’t load');
+  await pressControl('Retry');
 
   const checkoutView = await screen.findByTestId('checkout');
   expect(checkoutView.props.checkoutUrl).toBe(checkoutUrl);

@@ -8,6 +8,7 @@ import {
 } from '@testing-library/react-native';
 import App from '../../App';
 import {navigationRef} from '../../src/navigation/navigationRef';
+import {httpClient} from '../../src/services/httpClient';
 import {queryClient} from '../../src/services/queryClient';
 import {getSessionState} from '../../src/services/sessionStore';
 import {writeStoredValue} from '../../src/services/storage';
@@ -17,6 +18,22 @@ import {fixtureRoutes} from './fixtureRoutes';
 
 // With an empty cache, a lazy screen is transformed while a query waits for it.
 configure({asyncUtilTimeout: 90_000});
+
+let pendingRequestCount = 0;
+httpClient.interceptors.request.use(config => {
+  pendingRequestCount++;
+  return config;
+});
+httpClient.interceptors.response.use(
+  response => {
+    pendingRequestCount--;
+    return response;
+  },
+  error => {
+    pendingRequestCount--;
+    throw error;
+  },
+);
 
 /**
  * Starts a new in-memory server for each test, at 2027-03-01T09:00Z. routes override its responses.
@@ -33,6 +50,8 @@ export function setUpServer(routes = {}) {
   });
   afterEach(async () => {
     closeApp();
+    // Sign-out and health requests outlive the app, and cannot load modules once Jest has torn the file down.
+    await waitFor(() => expect(pendingRequestCount).toBe(0));
     await server.stop();
     expect(server.unhandledRequests).toEqual([]);
   });
@@ -41,12 +60,16 @@ export function setUpServer(routes = {}) {
 
 let renderedApp = null;
 
-/** Launches App. Passing the same adapters after closeApp is a cold start. */
-export async function launchApp(adapters) {
+export async function launchElement(appElement) {
   // HTTP responses update the app at any time, so its updates cannot be scoped with act.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  renderedApp = render(<App adapters={adapters} />);
+  renderedApp = render(appElement);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+/** Launches App. Passing the same adapters after closeApp is a cold start. */
+export async function launchApp(adapters) {
+  await launchElement(<App adapters={adapters} />);
   return adapters;
 }
 

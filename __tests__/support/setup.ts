@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {timeoutManager} from '@tanstack/react-query';
 import {setMaxListeners} from 'node:events';
 import {AppState} from 'react-native';
 
@@ -30,6 +31,14 @@ Object.defineProperty(globalThis, 'navigator', {
 
 // Each pending request listens to its session's AbortSignal; only Node warns above 10.
 setMaxListeners(100);
+
+// The cache persister's 1 s throttle cannot be cancelled, and Jest waits only 500 ms for a worker to exit.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});
 
 const consoleSpies = ['error', 'warn'].map(method =>
   jest.spyOn(console, method),

@@ -71,12 +71,16 @@ function handleError(error, _request, response, next) {
 export async function startInMemoryServer(fixtureRoutes = {}) {
   const store = createStore(Date.now());
   const unhandledRequests = [];
+  let isAccepting = true;
   const authenticateRequest = request =>
     resolveCaller(store, {
       accessToken: request.get('Authorization')?.replace('Bearer ', ''),
     });
 
   const httpServer = express()
+    .use((request, _response, next) =>
+      isAccepting ? next() : request.socket.destroy(),
+    )
     .use(express.json(), multer().single('file'))
     .use(createRouter(store, fixtureRoutes))
     .use(createRouter(store, publicRoutes))
@@ -102,6 +106,11 @@ export async function startInMemoryServer(fixtureRoutes = {}) {
       for (const loan of store.reservations.findAll({status: 'on_loan'})) {
         loan.status = getLoanStatus(loan.end, store.now);
       }
+    },
+
+    /** While false, every request's connection is dropped. The port stays bound, so no other server can take it. */
+    setAvailable(isAvailable) {
+      isAccepting = isAvailable;
     },
 
     async stop() {
