@@ -9,6 +9,7 @@ import {
 } from '../support/renderApp';
 
 const UPLOAD_URL = 'https://lendcrate.test/uploads/upload-1';
+const images = [createFakeFile('photo.jpg', 'content', 'image/jpeg')];
 const handleUpload = jest.fn();
 const handleTicket = jest.fn();
 const server = setUpServer({
@@ -55,7 +56,6 @@ test('a camera photo disables Send until it is uploaded', async () => {
   handleUpload.mockReturnValue(
     new Promise(resolve => (resolveUpload = resolve)),
   );
-  const images = [createFakeFile('photo.jpg', 'content', 'image/jpeg')];
   const adapters = await pickSupportImage('Take a photo', {
     status: 'picked',
     images,
@@ -71,4 +71,21 @@ test('a camera photo disables Send until it is uploaded', async () => {
   resolveUpload({id: 'upload-1', url: UPLOAD_URL});
   await screen.findByRole('button', {name: 'View photo 1'});
   expect(await sendTicket()).toMatchObject({imageUrl: UPLOAD_URL});
+});
+
+test('an uploaded photo opens in the zoom viewer', async () => {
+  // zoom-toolkit passes Reanimated the dependency arrays that only a browser uses; a debug build warns of that.
+  const warningSpy = jest.mocked(console.warn).mockImplementation(() => {});
+  handleUpload.mockReturnValue({id: 'upload-1', url: UPLOAD_URL});
+  await pickSupportImage('Take a photo', {status: 'picked', images});
+
+  await pressControl('View photo 1');
+  expect(await screen.findByLabelText('Zoom in')).toBeOnTheScreen();
+  await pressControl('Close');
+  expect(screen.queryByLabelText('Zoom in')).not.toBeOnTheScreen();
+
+  for (const [message] of warningSpy.mock.calls) {
+    expect(message).toContain('Dependencies should only be used on the web');
+  }
+  warningSpy.mockClear();
 });

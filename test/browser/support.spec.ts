@@ -3,7 +3,7 @@ import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {buildImageFile, expectImageWidth, pickImages} from './images';
 import {getButton} from './loanSteps';
 
-test('Support on Home mails a ticket with a screenshot, after refusing invalid input', async ({
+test('Support at the top right of Home mails a ticket with a screenshot, after refusing invalid input', async ({
   page,
   server,
 }) => {
@@ -11,6 +11,10 @@ test('Support on Home mails a ticket with a screenshot, after refusing invalid i
   const imageField = page.getByRole('group', {name: 'Screenshot'});
   const screenshot = await buildImageFile();
   await openAs(page, group.admin, `groups/${group.id}`);
+  await expect(getButton(page, 'Add your first item')).toBeVisible();
+  const {x, y, width} = await getButton(page, 'Support').boundingBox();
+  expect(y).toBeLessThan(20);
+  expect(page.viewportSize().width - x - width).toBeLessThan(20);
   await getButton(page, 'Support').click();
 
   await getButton(page, 'Send').click();
