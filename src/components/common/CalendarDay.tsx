@@ -1,14 +1,46 @@
 import {useContext, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 import type {DateData} from 'react-native-calendars';
 import {useFormatters} from '../../hooks/useFormatters';
 import {createThemedStyles, fontSizes, radii} from '../../theme';
-import {CalendarContext} from './calendarContext';
+import {
+  CalendarContext,
+  isSelectableDate,
+  type DayFocus,
+} from './calendarContext';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {Touchable, type TouchableProps} from './Touchable';
 
 /** Seven columns cannot fit larger text. */
 const MAX_FONT_SCALE = 1.2;
+
+const DAY_COUNTS_BY_KEY: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowRight: 1,
+  ArrowUp: -7,
+  ArrowDown: 7,
+};
+
+/** For browsers only: on Android, tabIndex -1 removes the click action that TalkBack uses. */
+function getKeyboardProps(date: string, focus: DayFocus): TouchableProps {
+  return {
+    tabIndex: date === focus.tabStopDate ? 0 : -1,
+    ref(cell) {
+      if (cell && focus.consumeFocusRequest(date)) {
+        cell.focus();
+      }
+    },
+    onFocus: () => focus.recordFocus(date),
+    onKeyDown(event) {
+      const dayCount = DAY_COUNTS_BY_KEY[event.nativeEvent.key];
+      if (dayCount) {
+        event.preventDefault();
+        focus.moveFocus(date, dayCount);
+      }
+    },
+  };
+}
 
 export function CalendarDay({
   date: dateData,
@@ -24,9 +56,9 @@ export function CalendarDay({
   }
 
   const date = dateData.dateString;
-  const {today, selection, minDate = date, maxDate = date} = options;
+  const {today, selection} = options;
   const isToday = date === today;
-  const isDisabled = date < minDate || date > maxDate;
+  const isDisabled = !isSelectableDate(date, options);
   const isSelected =
     selection !== null &&
     date >= selection.startDate &&
@@ -44,6 +76,7 @@ export function CalendarDay({
 
   return (
     <Touchable
+      {...(Platform.OS === 'web' && getKeyboardProps(date, options))}
       aria-label={labelParts.filter(Boolean).join(', ')}
       disabled={isDisabled}
       onPress={() => options.onSelectDate(date)}

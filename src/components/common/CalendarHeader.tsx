@@ -7,12 +7,14 @@ import {layoutStyles, spacing} from '../../theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
-/** A Sunday to Saturday week, from which the weekday names are formatted. */
-const REFERENCE_WEEK = listDates('2023-01-01', '2023-01-07');
+/** Two weeks from a Sunday, from which the weekday names are formatted. */
+const REFERENCE_DATES = listDates('2023-01-01', '2023-01-14');
 
 export interface CalendarHeaderProps {
   /** YYYY-MM */
   month: string;
+  /** 0 is Sunday. */
+  firstWeekday: number;
   onMonthChange: (month: string) => void;
   minDate?: string;
   maxDate?: string;
@@ -20,6 +22,7 @@ export interface CalendarHeaderProps {
 
 export function CalendarHeader({
   month,
+  firstWeekday,
   onMonthChange,
   minDate,
   maxDate,
@@ -51,7 +54,7 @@ export function CalendarHeader({
         />
       </View>
       <View aria-hidden style={styles.weekdays}>
-        {REFERENCE_WEEK.map(date => (
+        {REFERENCE_DATES.slice(firstWeekday, firstWeekday + 7).map(date => (
           <Text
             key={date}
             variant="caption"

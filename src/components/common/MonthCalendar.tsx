@@ -1,12 +1,16 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Calendar} from 'react-native-calendars';
+import {usePlatform} from '../../context/PlatformContext';
 import {spacing} from '../../theme';
+import {getFirstWeekday} from '../../utils/firstWeekday';
 import {CalendarContext, type CalendarDayOptions} from './calendarContext';
 import {CalendarDay} from './CalendarDay';
 import {CalendarHeader, type CalendarHeaderProps} from './CalendarHeader';
+import {useDayFocus} from './useDayFocus';
 
-export type MonthCalendarProps = CalendarHeaderProps & CalendarDayOptions;
+export type MonthCalendarProps = Omit<CalendarHeaderProps, 'firstWeekday'> &
+  CalendarDayOptions;
 
 const calendarTheme = {
   calendarBackground: 'transparent',
@@ -23,19 +27,25 @@ export function MonthCalendar({
   onMonthChange,
   ...dayOptions
 }: MonthCalendarProps): ReactElement {
+  const firstWeekday = getFirstWeekday(
+    usePlatform().getDeviceLocale().languageTag,
+  );
+  const dayFocus = useDayFocus(month, onMonthChange, dayOptions);
   return (
     <View style={styles.container}>
       {/* Outside Calendar, so the month buttons keep the focus when key remounts it. */}
       <CalendarHeader
         month={month}
+        firstWeekday={firstWeekday}
         onMonthChange={onMonthChange}
         minDate={dayOptions.minDate}
         maxDate={dayOptions.maxDate}
       />
-      <CalendarContext value={dayOptions}>
+      <CalendarContext value={{...dayOptions, ...dayFocus}}>
         <Calendar
           key={month}
           current={`${month}-01`}
+          firstDay={firstWeekday}
           hideExtraDays
           customHeader={renderEmptyHeader}
           dayComponent={CalendarDay}

@@ -1,20 +1,25 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {
   Pressable,
   StyleSheet,
   type NativeSyntheticEvent,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import {opacities, sizes} from '../../theme';
+
+type KeyEvent = NativeSyntheticEvent<{key: string}>;
 
 export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'onPress'
 > {
   onPress?: () => void;
+  onKeyDown?: (event: KeyEvent) => void;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 /** A Pressable with the button role, the minimum touch target, and pressed and disabled feedback. */
@@ -25,7 +30,7 @@ export function Touchable({
   const {role = 'button', disabled, onPress} = pressableProps;
 
   // In a browser, Pressable handles Space for the button role only.
-  function handleKeyDown(event: NativeSyntheticEvent<{key: string}>): void {
+  function handleKeyDown(event: KeyEvent): void {
     if (event.nativeEvent.key === ' ' && !disabled) {
       event.preventDefault();
       onPress?.();

@@ -24,5 +24,24 @@ export interface CalendarDayOptions {
   getAnnotation?: (date: string) => DayAnnotation | undefined;
 }
 
+export interface DayFocus {
+  /** The one day of the month that Tab stops at. */
+  tabStopDate: string | undefined;
+  recordFocus: (date: string) => void;
+  /** Does nothing when the target day is not selectable. */
+  moveFocus: (fromDate: string, dayCount: number) => void;
+  /** True once after moveFocus has chosen date, whose cell may mount later. */
+  consumeFocusRequest: (date: string) => boolean;
+}
+
+export function isSelectableDate(
+  date: string,
+  {minDate = date, maxDate = date}: CalendarDayOptions,
+): boolean {
+  return date >= minDate && date <= maxDate;
+}
+
 /** Reaches the day cells, which react-native-calendars memoises on its own props. */
-export const CalendarContext = createContext<CalendarDayOptions | null>(null);
+export const CalendarContext = createContext<
+  (CalendarDayOptions & DayFocus) | null
+>(null);

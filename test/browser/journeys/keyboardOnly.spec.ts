@@ -3,7 +3,9 @@ import {getItemRows, getTextbox} from '../itemControls';
 import {expectToast, getButton, getCalendarDay} from '../loanSteps';
 
 /** A control that is further than this from the previous one counts as unreachable. */
-const MAX_TAB_COUNT = 35;
+const MAX_TAB_COUNT = 15;
+
+test.use({viewport: {width: 1280, height: 800}});
 
 async function focusWithTab(control) {
   await expect(control).toBeEnabled();
@@ -23,6 +25,12 @@ async function pressWithKeyboard(control, key = 'Enter') {
   await focusWithTab(control);
   await expect(control).not.toHaveCSS('outline-style', 'none');
   await control.page().keyboard.press(key);
+}
+
+async function pressKey(page, key, pressCount = 1) {
+  for (let index = 0; index < pressCount; index++) {
+    await page.keyboard.press(key);
+  }
 }
 
 async function submitText(field, text) {
@@ -48,13 +56,19 @@ test('signs in, adds an item, reserves, picks up and returns it by keyboard only
 
   await pressWithKeyboard(getButton(page, 'Add your first item'), 'Space');
   await submitText(getTextbox(page, 'Name'), 'Tripod');
-  await pressWithKeyboard(getButton(page, 'Save'));
   await pressWithKeyboard(getItemRows(page));
 
   await pressWithKeyboard(getButton(page, 'Reserve'));
   await expect(page.getByText('Choose the first day.')).toBeVisible();
   await pressWithKeyboard(getCalendarDay(page, 1));
-  await pressWithKeyboard(getCalendarDay(page, 3), 'Space');
+  await pressKey(page, 'ArrowLeft');
+  await expect(getCalendarDay(page, 1)).toBeFocused();
+  await pressKey(page, 'ArrowDown', 5);
+  await expect(page.getByRole('button', {name: /\b5 April/})).toBeFocused();
+  await pressKey(page, 'ArrowUp', 5);
+  await pressKey(page, 'ArrowRight', 2);
+  await expect(getCalendarDay(page, 3)).toBeFocused();
+  await pressKey(page, 'Space');
   await pressWithKeyboard(getButton(page, 'Reserve'));
   await expectToast(page, 'Tripod is reserved.');
 

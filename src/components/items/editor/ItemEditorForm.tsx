@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useIsWideLayout} from '../../../theme';
 import {Card} from '../../common/Card';
 import {FormTextField} from '../../common/FormTextField';
 import {PageContainer} from '../../common/PageContainer';
@@ -23,6 +24,9 @@ export function ItemEditorForm(options: ItemEditorOptions): ReactElement {
   const {form, control, closeEditor} = editor;
   const photo = useController({control, name: 'photoUrl'});
   const [isUploading, setIsUploading] = useState(false);
+  // On a phone, the return key only closes the on-screen keyboard.
+  const onSubmitEditing =
+    useIsWideLayout() && !isUploading ? editor.submit : undefined;
 
   return (
     <PageContainer
@@ -39,6 +43,7 @@ export function ItemEditorForm(options: ItemEditorOptions): ReactElement {
           name="name"
           label={t('items.fields.name')}
           icon="inventory-2"
+          onSubmitEditing={onSubmitEditing}
           hint={item ? undefined : t('items.editor.nameHint')}
         />
         <IsbnField
@@ -53,12 +58,14 @@ export function ItemEditorForm(options: ItemEditorOptions): ReactElement {
             name="author"
             label={t('items.fields.author')}
             autoCapitalize="words"
+            onSubmitEditing={onSubmitEditing}
           />
           <FormTextField
             control={control}
             name="publisher"
             label={t('items.fields.publisher')}
             autoCapitalize="words"
+            onSubmitEditing={onSubmitEditing}
           />
         </FieldRow>
         <ImageField
@@ -79,7 +86,11 @@ export function ItemEditorForm(options: ItemEditorOptions): ReactElement {
         <HashtagsField form={form} groupId={ownerGroup.id} />
         <ItemFolderField control={control} groupId={ownerGroup.id} />
       </Card>
-      <LendingRulesCard control={control} ownerGroup={ownerGroup} />
+      <LendingRulesCard
+        onSubmitEditing={onSubmitEditing}
+        control={control}
+        ownerGroup={ownerGroup}
+      />
       <BlockedDatesCard control={control} groupId={ownerGroup.id} />
       <TargetGroupsCard control={control} ownerGroup={ownerGroup} item={item} />
       {item && item.archivedAt === null && (

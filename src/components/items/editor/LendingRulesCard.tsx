@@ -13,13 +13,17 @@ import {PayoutPrompt} from '../../payments/PayoutPrompt';
 import {FieldRow} from './FieldRow';
 import type {ItemFormControl} from './itemFormSchema';
 
+interface LendingRulesCardProps {
+  control: ItemFormControl;
+  ownerGroup: Group;
+  onSubmitEditing?: () => void;
+}
+
 export function LendingRulesCard({
   control,
   ownerGroup,
-}: {
-  control: ItemFormControl;
-  ownerGroup: Group;
-}): ReactElement {
+  onSubmitEditing,
+}: LendingRulesCardProps): ReactElement {
   const {t} = useTranslation();
   const {field: userReturn} = useController({control, name: 'userReturn'});
   const hasPrice = /[1-9]/.test(
@@ -36,6 +40,7 @@ export function LendingRulesCard({
         label={t(`items.fields.${name}`)}
         inputMode="numeric"
         selectTextOnFocus
+        onSubmitEditing={onSubmitEditing}
       />
     );
   }
@@ -60,6 +65,7 @@ export function LendingRulesCard({
         placeholder={t('items.editor.free')}
         icon="payments"
         inputMode="decimal"
+        onSubmitEditing={onSubmitEditing}
       />
       {hasPrice && <PayoutPrompt groupId={ownerGroup.id} />}
       <FormSwitchField
