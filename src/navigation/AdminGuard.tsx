@@ -2,7 +2,8 @@ import {hasPermission} from '@lendcrate/domain';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../components/common/EmptyState';
-import {QueryFallback} from '../components/common/QueryFallback';
+import {PageContainer} from '../components/common/PageContainer';
+import {PageFallback} from '../components/common/PageFallback';
 import {useGroup, useGroups} from '../hooks/useGroups';
 import {openHome} from './navigationRef';
 
@@ -18,14 +19,16 @@ export function AdminGuard({
     return children;
   }
   if (!groupsQuery.data || groupsQuery.isFetching) {
-    return <QueryFallback query={groupsQuery} />;
+    return <PageFallback query={groupsQuery} />;
   }
   return (
-    <EmptyState
-      icon="lock"
-      title={t('app.adminOnly.title')}
-      message={t('app.adminOnly.message')}
-      action={{title: t('app.goHome'), onPress: () => openHome()}}
-    />
+    <PageContainer>
+      <EmptyState
+        icon="lock"
+        title={t('app.adminOnly.title')}
+        message={t('app.adminOnly.message')}
+        action={{title: t('app.goHome'), onPress: () => openHome()}}
+      />
+    </PageContainer>
   );
 }

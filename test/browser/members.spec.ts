@@ -134,6 +134,7 @@ test('an invitation link survives sign-up and stops working when revoked', async
   const guestPage = await createPage();
   await guestPage.goto(url);
   await expect(guestPage.getByText('to accept your invitation')).toBeVisible();
+  await expect(guestPage.getByRole('radio', {name: 'Sign up'})).toBeChecked();
   expect(guestPage.url()).not.toContain('#');
   await signInByEmail(guestPage, server, 'invited@lendcrate.test', 'Ines');
   await expect(

@@ -9,6 +9,7 @@ import {FormTextField} from '../common/FormTextField';
 import {SegmentedControl} from '../common/SegmentedControl';
 
 interface EmailFormProps {
+  /** With a displayName, even an empty one, the form opens at Sign up. */
   initialRecipient: CodeRecipient;
   onCodeSent: (recipient: CodeRecipient) => void;
 }
@@ -20,7 +21,7 @@ export function EmailForm({
   const {t} = useTranslation();
   const sendCode = useSendCode();
   const [isSignUp, setIsSignUp] = useState(
-    Boolean(initialRecipient.displayName),
+    initialRecipient.displayName !== undefined,
   );
   const emailForm = useZodForm<CodeRecipient, CodeRecipient>({
     schema: isSignUp ? signUpSchema : codeRequestSchema,

@@ -16,7 +16,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** A centred card with a large icon, for empty lists, results and explanations. */
+/** A centred card with a large icon, for empty lists, results and explanations. Its parent provides the padding. */
 export function EmptyState({
   icon,
   title,
@@ -54,7 +54,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.md,
   },
   card: {width: '100%', maxWidth: sizes.dialogWidth, padding: spacing.xl},
   iconCircle: {

@@ -3,6 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useErrorText} from '../../hooks/useErrorText';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {openHome} from '../../navigation/navigationRef';
+import {hasErrorCode} from '../../utils/ApiError';
 import {Callout} from './Callout';
 import {EmptyState} from './EmptyState';
 import {InlineError} from './InlineError';
@@ -45,6 +47,16 @@ export function QueryFallback({
         tone="warning"
         icon="cloud-off"
         message={t('common.notCachedMessage')}
+      />
+    );
+  }
+  if (hasErrorCode(query.error, 'not_found', 'forbidden')) {
+    return (
+      <EmptyState
+        icon="search-off"
+        title={t('common.notAvailableTitle')}
+        message={getErrorText(query.error)}
+        action={{title: t('app.goHome'), onPress: () => openHome()}}
       />
     );
   }

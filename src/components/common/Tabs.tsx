@@ -1,5 +1,10 @@
-import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useRef, type ComponentRef, type ReactElement} from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import {createThemedStyles, layoutStyles, spacing} from '../../theme';
 import {CountBadge} from './CountBadge';
 import {Text} from './Text';
@@ -28,9 +33,20 @@ export function Tabs<Value extends string>({
   onChange,
 }: TabsProps<Value>): ReactElement {
   const styles = useStyles();
+  const windowWidth = useWindowDimensions().width;
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function centerTab({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({
+      x: layout.x + (layout.width - windowWidth) / 2,
+      animated: false,
+    });
+  }
+
   return (
     <View style={styles.bar}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         style={layoutStyles.readableWidth}
@@ -43,6 +59,7 @@ export function Tabs<Value extends string>({
                 key={option.value}
                 role="tab"
                 aria-selected={isSelected}
+                onLayout={event => isSelected && centerTab(event)}
                 onPress={() => onChange(option.value)}
                 style={[styles.tab, isSelected && styles.selected]}>
                 <Text bold color={isSelected ? 'primary' : 'secondaryText'}>
@@ -72,7 +89,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: 48,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderBottomWidth: 3,
     borderBottomColor: colors.card,
   },

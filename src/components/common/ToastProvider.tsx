@@ -22,8 +22,8 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const DURATIONS_MS = {success: 4000, error: 8000};
-/** Clears the tab bar and page footers. */
-const BOTTOM_OFFSET = 84;
+/** Clears page footers, and the floating button above the tab bar. */
+const BOTTOM_OFFSET = 140;
 
 type ToastKind = keyof typeof DURATIONS_MS;
 type ToastAction = Pick<ButtonProps, 'title' | 'onPress'>;

@@ -1,4 +1,4 @@
-import {groupInputSchema, type Group, type GroupInput} from '@lendcrate/domain';
+import {type Group, type GroupInput} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDiscardGuard} from '../common/useDiscardGuard';
@@ -8,6 +8,7 @@ import {SubmitButton} from '../app/SubmitButton';
 import {Card} from '../common/Card';
 import {useToast} from '../common/ToastProvider';
 import {GroupFields} from './GroupFields';
+import {groupFormSchema} from './groupFormSchema';
 
 function pickSettings({
   name,
@@ -32,7 +33,7 @@ export function GroupSettingsForm({
   const showToast = useToast();
   const updateGroup = useUpdateGroup(group.id);
   const settingsForm = useZodForm<GroupInput, GroupInput>({
-    schema: groupInputSchema,
+    schema: groupFormSchema,
     // A refetch updates the fields that the user has not edited.
     values: pickSettings(group),
     resetOptions: {keepDirtyValues: true, keepErrors: true},

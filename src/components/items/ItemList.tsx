@@ -1,9 +1,9 @@
 import {hasPermission, type ItemSummary} from '@lendcrate/domain';
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useGroup} from '../../hooks/useGroups';
-import {useItemFilters} from '../../hooks/useItemFilters';
+import {hasActiveFilters, useItemFilters} from '../../hooks/useItemFilters';
 import {useItemList} from '../../hooks/useItems';
 import {useRefetchActiveQueries} from '../../hooks/useRefetchActiveQueries';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
@@ -30,7 +30,12 @@ export function ItemList({groupId, header}: ItemListProps): ReactElement {
   const navigation = useAppNavigation();
   const {width} = useWindowDimensions();
   const canAddItems = hasPermission(useGroup(groupId)?.role, 'manageItems');
-  const query = useItemList(groupId, useItemFilters(groupId).filters);
+  const {filters} = useItemFilters(groupId);
+  const query = useItemList(groupId, filters);
+  const isGroupEmpty =
+    query.data?.length === 0 &&
+    !query.isPlaceholderData &&
+    !hasActiveFilters(filters);
   const refetchActiveQueries = useRefetchActiveQueries();
   const columnCount =
     1 + COLUMN_BREAKPOINTS.filter(breakpoint => width >= breakpoint).length;
@@ -64,6 +69,8 @@ export function ItemList({groupId, header}: ItemListProps): ReactElement {
         numColumns={columnCount}
         columnWrapperStyle={isGrid ? styles.gridRow : undefined}
         windowSize={7}
+        // react-native-web would also dismiss it when typing changes the scroll offset.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         wide={isGrid}
         hasFloatingButton={canAddItems}
         query={query}
@@ -72,10 +79,12 @@ export function ItemList({groupId, header}: ItemListProps): ReactElement {
         header={
           <>
             {header}
-            <ItemFilterBar
-              groupId={groupId}
-              isLoading={query.isPlaceholderData}
-            />
+            {!isGroupEmpty && (
+              <ItemFilterBar
+                groupId={groupId}
+                isLoading={query.isPlaceholderData}
+              />
+            )}
           </>
         }
         empty={

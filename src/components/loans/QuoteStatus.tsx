@@ -76,6 +76,9 @@ export function QuoteStatus({
               fee: formatMoney(quote.fee, quote.currency),
             })}
           </Text>
+          {draft.isHourly && (
+            <Text variant="caption">{t('loans.reserve.hourlyFeeHint')}</Text>
+          )}
           <Text variant="caption">
             {t('loans.reserve.paymentDeadline', {
               minuteCount: PAYMENT_TIMEOUT_MINUTES,

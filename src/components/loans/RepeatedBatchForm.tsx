@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useBatchReservations} from '../../hooks/useReservationBatches';
 import {useReservation} from '../../hooks/useReservations';
-import {QueryFallback} from '../common/QueryFallback';
+import {PageFallback} from '../common/PageFallback';
 import {ReserveManyForm} from './ReserveManyForm';
 
 interface RepeatedBatchFormProps {
@@ -18,11 +18,11 @@ export function RepeatedBatchForm({
   const reservation = reservationQuery.data;
   const batchQuery = useBatchReservations(reservation?.batchId);
   if (!reservation) {
-    return <QueryFallback query={reservationQuery} />;
+    return <PageFallback query={reservationQuery} />;
   }
   const reservations = reservation.batchId ? batchQuery.data : [reservation];
   if (!reservations) {
-    return <QueryFallback query={batchQuery} />;
+    return <PageFallback query={batchQuery} />;
   }
   return (
     <ReserveManyForm

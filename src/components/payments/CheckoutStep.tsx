@@ -5,7 +5,7 @@ import {useCheckoutIdleTimeout} from '../../hooks/useCardIdleTimeout';
 import {useCheckout} from '../../hooks/usePayments';
 import {EmptyState} from '../common/EmptyState';
 import {PageContainer} from '../common/PageContainer';
-import {QueryState} from '../common/QueryState';
+import {PageFallback} from '../common/PageFallback';
 
 interface CheckoutStepProps {
   reservationId: string;
@@ -23,36 +23,36 @@ export function CheckoutStep({
   useCheckoutIdleTimeout();
   const returnPath = `/app/reservations/${reservationId}/pay?checkout=`;
 
+  if (!query.data) {
+    return <PageFallback query={query} />;
+  }
+  if (hasLoadError) {
+    return (
+      <PageContainer>
+        <EmptyState
+          icon="cloud-off"
+          tone="error"
+          title={t('payments.loadFailed')}
+          action={{
+            title: t('common.retry'),
+            onPress: () => setHasLoadError(false),
+          }}
+        />
+      </PageContainer>
+    );
+  }
   return (
     <PageContainer scrollable={false}>
-      <QueryState query={query}>
-        {({checkoutUrl}) =>
-          hasLoadError ? (
-            <EmptyState
-              icon="cloud-off"
-              tone="error"
-              title={t('payments.loadFailed')}
-              action={{
-                title: t('common.retry'),
-                onPress: () => setHasLoadError(false),
-              }}
-            />
-          ) : (
-            <CheckoutView
-              checkoutUrl={checkoutUrl}
-              isReturnUrl={url => url.includes(returnPath)}
-              onReturn={url =>
-                onReturn(
-                  url.includes(`${returnPath}completed`)
-                    ? 'completed'
-                    : 'cancelled',
-                )
-              }
-              onLoadError={() => setHasLoadError(true)}
-            />
+      <CheckoutView
+        checkoutUrl={query.data.checkoutUrl}
+        isReturnUrl={url => url.includes(returnPath)}
+        onReturn={url =>
+          onReturn(
+            url.includes(`${returnPath}completed`) ? 'completed' : 'cancelled',
           )
         }
-      </QueryState>
+        onLoadError={() => setHasLoadError(true)}
+      />
     </PageContainer>
   );
 }

@@ -18,6 +18,7 @@ export const common = {
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',
   loadFailed: 'This didn’t load',
+  notAvailableTitle: 'This isn’t available',
   notCachedTitle: 'No connection',
   notCachedMessage:
     'This isn’t saved on your device yet. It will load when you’re connected again.',

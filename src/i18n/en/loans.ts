@@ -126,6 +126,7 @@ export const loans = {
     checking: 'Checking these dates…',
     available: 'Available: {{period}}',
     feeArithmetic: '{{price}} × {{qty}} × {{days}} = {{fee}}',
+    hourlyFeeHint: 'Part of a day costs the same as a whole day.',
     paymentDeadline:
       'Pay within {{minuteCount}} minutes to keep the reservation.',
     submitPaid: 'Reserve and pay',

@@ -20,6 +20,7 @@ export const common: typeof en = {
   increase: '{{label}}を増やす',
   decrease: '{{label}}を減らす',
   loadFailed: '読み込めませんでした',
+  notAvailableTitle: '表示できません',
   notCachedTitle: '接続がありません',
   notCachedMessage:
     'この内容はまだ端末に保存されていません。接続が戻ると読み込まれます。',

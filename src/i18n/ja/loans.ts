@@ -129,6 +129,7 @@ export const loans: typeof en = {
     checking: '空き状況を確認しています…',
     available: '予約できます：{{period}}',
     feeArithmetic: '{{price}} × {{qty}}点 × {{days}} = {{fee}}',
+    hourlyFeeHint: '時間単位でも、料金は1日分です。',
     paymentDeadline: '{{minuteCount}}分以内に支払うと予約が確定します。',
     submitPaid: '予約して支払う',
     useNextAvailable: '次の空き：{{period}}',

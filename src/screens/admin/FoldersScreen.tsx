@@ -54,11 +54,13 @@ export default function FoldersScreen({
           </QueryState>
         }
       />
-      <FloatingButton
-        label={t('items.folders.create')}
-        disabled={!isOnline}
-        onPress={() => setDialog({})}
-      />
+      {query.data && query.data.length > 0 && (
+        <FloatingButton
+          label={t('items.folders.create')}
+          disabled={!isOnline}
+          onPress={() => setDialog({})}
+        />
+      )}
       {dialog && (
         <FolderDialog
           groupId={groupId}

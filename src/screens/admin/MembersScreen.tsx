@@ -9,7 +9,7 @@ import {Button} from '../../components/common/Button';
 import {ButtonRow} from '../../components/common/ButtonRow';
 import {Card} from '../../components/common/Card';
 import {PageContainer} from '../../components/common/PageContainer';
-import {QueryFallback} from '../../components/common/QueryFallback';
+import {PageFallback} from '../../components/common/PageFallback';
 import {CardList} from '../../components/members/CardList';
 import {MemberCapacityCard} from '../../components/members/MemberCapacityCard';
 import {MemberRow} from '../../components/members/MemberRow';
@@ -38,11 +38,7 @@ export default function MembersScreen({
   );
 
   if (!group || !members) {
-    return (
-      <PageContainer centered>
-        <QueryFallback query={membersQuery} />
-      </PageContainer>
-    );
+    return <PageFallback query={membersQuery} />;
   }
   return (
     <PageContainer onRefresh={refetch}>

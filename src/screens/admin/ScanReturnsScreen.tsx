@@ -74,11 +74,9 @@ export default function ScanReturnsScreen({
   return (
     <PageContainer>
       <OfflineNote />
-      <Card>
-        <ScannerPanel kind="all" onCode={handleCode}>
-          <Callout message={t('loans.scanReturns.intro')} {...status} />
-        </ScannerPanel>
-      </Card>
+      <ScannerPanel kind="all" onCode={handleCode}>
+        <Callout message={t('loans.scanReturns.intro')} {...status} />
+      </ScannerPanel>
       {returnedLoans.length > 0 && (
         <Card
           title={t('loans.scanReturns.returnedCount', {

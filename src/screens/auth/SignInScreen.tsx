@@ -34,9 +34,12 @@ export default function SignInScreen({
   const {t} = useTranslation();
   const {fixedServerUrl} = usePlatform();
   const {serverUrl, wasRevoked} = useSession();
-  const [recipient, setRecipient] = useState<CodeRecipient>({email: ''});
-  const [isCodeSent, setIsCodeSent] = useState(false);
   const reason = getSignInReason(wasRevoked);
+  // Most invitees have no account, and signing up also signs in a known address.
+  const [recipient, setRecipient] = useState<CodeRecipient>(
+    reason === 'JoinGroup' ? {email: '', displayName: ''} : {email: ''},
+  );
+  const [isCodeSent, setIsCodeSent] = useState(false);
 
   function handleCodeSent(nextRecipient: CodeRecipient): void {
     setRecipient(nextRecipient);

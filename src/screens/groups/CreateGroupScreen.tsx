@@ -1,4 +1,4 @@
-import {CURRENCIES, groupInputSchema, type GroupInput} from '@lendcrate/domain';
+import {CURRENCIES, type GroupInput} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SubmitButton} from '../../components/app/SubmitButton';
@@ -6,6 +6,7 @@ import {Card} from '../../components/common/Card';
 import {PageContainer} from '../../components/common/PageContainer';
 import {Text} from '../../components/common/Text';
 import {GroupFields} from '../../components/groups/GroupFields';
+import {groupFormSchema} from '../../components/groups/groupFormSchema';
 import {usePlatform} from '../../context/PlatformContext';
 import {useDiscardGuard} from '../../components/common/useDiscardGuard';
 import {useCreateGroup} from '../../hooks/useGroups';
@@ -17,7 +18,7 @@ export default function CreateGroupScreen(): ReactElement {
   const {timeZone, currency} = usePlatform().getDeviceLocale();
   const createGroup = useCreateGroup();
   const groupForm = useZodForm<GroupInput, GroupInput>({
-    schema: groupInputSchema,
+    schema: groupFormSchema,
     defaultValues: {
       name: '',
       timeZone,

@@ -1,7 +1,7 @@
 import {useEffect, type ReactElement} from 'react';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {OfflineBanner} from '../../components/app/OfflineBanner';
-import {QueryFallback} from '../../components/common/QueryFallback';
+import {PageFallback} from '../../components/common/PageFallback';
 import {GroupTabs} from '../../components/groups/GroupTabs';
 import {HomeStrip} from '../../components/groups/HomeStrip';
 import {useActiveGroup} from '../../context/ActiveGroupContext';
@@ -59,7 +59,7 @@ export default function HomeScreen({
     <SafeAreaView edges={['bottom']} style={layoutStyles.fill}>
       <HomeStrip />
       <OfflineBanner />
-      <QueryFallback query={groupsQuery} />
+      <PageFallback query={groupsQuery} />
     </SafeAreaView>
   );
 }

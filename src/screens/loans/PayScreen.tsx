@@ -1,7 +1,7 @@
 import type {Reservation} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {PageContainer} from '../../components/common/PageContainer';
-import {QueryState} from '../../components/common/QueryState';
+import {PageFallback} from '../../components/common/PageFallback';
 import {CheckoutStep} from '../../components/payments/CheckoutStep';
 import {FinalResult} from '../../components/payments/FinalResult';
 import {UnpaidResult} from '../../components/payments/UnpaidResult';
@@ -48,5 +48,5 @@ export default function PayScreen({
     );
   }
 
-  return <QueryState query={query}>{renderStep}</QueryState>;
+  return query.data ? renderStep(query.data) : <PageFallback query={query} />;
 }

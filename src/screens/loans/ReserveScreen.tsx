@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {QueryFallback} from '../../components/common/QueryFallback';
+import {PageFallback} from '../../components/common/PageFallback';
 import {ReserveForm} from '../../components/loans/ReserveForm';
 import {useItem} from '../../hooks/useItems';
 import {useItemLending} from '../../hooks/useLending';
@@ -12,7 +12,7 @@ export default function ReserveScreen({
   const itemQuery = useItem(itemId, qrCode);
   const lendingQuery = useItemLending({itemId, groupId, qrCode});
   if (!itemQuery.data || !lendingQuery.data) {
-    return <QueryFallback query={itemQuery.data ? lendingQuery : itemQuery} />;
+    return <PageFallback query={itemQuery.data ? lendingQuery : itemQuery} />;
   }
   // A link that arrives while this screen is open replaces params, and with them the form.
   return (

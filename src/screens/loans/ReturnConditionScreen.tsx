@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {QueryState} from '../../components/common/QueryState';
+import {PageFallback} from '../../components/common/PageFallback';
 import {ConditionForm} from '../../components/loans/ConditionForm';
 import {useReservation} from '../../hooks/useReservations';
 import type {ScreenProps} from '../../navigation/types';
@@ -8,11 +8,9 @@ export default function ReturnConditionScreen({
   route,
 }: ScreenProps<'ReturnCondition'>): ReactElement {
   const query = useReservation(route.params.reservationId);
-  return (
-    <QueryState query={query}>
-      {reservation => (
-        <ConditionForm key={reservation.id} reservation={reservation} />
-      )}
-    </QueryState>
+  return query.data ? (
+    <ConditionForm key={query.data.id} reservation={query.data} />
+  ) : (
+    <PageFallback query={query} />
   );
 }
