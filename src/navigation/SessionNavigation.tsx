@@ -60,12 +60,12 @@ export function SessionNavigation({
       }}
       onStateChange={handleStateChange}>
       <ToastProvider>
-        <ConfirmProvider>
-          <CardSessionFrame>
+        <CardSessionFrame>
+          <ConfirmProvider>
             <RootStack />
-          </CardSessionFrame>
-          {profile && <LocalReminderSync />}
-        </ConfirmProvider>
+          </ConfirmProvider>
+        </CardSessionFrame>
+        {profile && <LocalReminderSync />}
       </ToastProvider>
     </NavigationContainer>
   );

@@ -4,9 +4,9 @@ import {getCellBox} from '../../server/src/modules/printing/pdf/geometry';
 import {renderPdfPages} from '../support/pdf';
 import {test} from './fakeCamera';
 import {expect, expectNoAxeViolations, openAs} from './fixtures';
+import {expectToast, getButton} from './loanSteps';
 import {createPdf} from './printing';
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 const getSessionBar = page =>
   page.getByRole('region', {name: 'Signed in with a card'});
 const readStorage = page =>
@@ -82,16 +82,10 @@ test('card A borrows and returns by scanning, then card B finds nothing of A', a
   const secondCard = await group.addCard('Bruno Lima');
   const listLoans = async () =>
     (await firstCard.get('/reservations')).body.data;
-  async function openScanner() {
-    await camera.clear();
-    await getButton(page, 'Back').click();
-  }
-  async function borrowItem() {
+  async function borrowItem(itemName) {
     await getButton(page, 'Borrow now').click();
     await getButton(page, 'Borrow').click();
-    await expect(
-      page.getByRole('button', {name: 'Return', exact: true}),
-    ).toBeVisible();
+    await expectToast(page, `Picked up ${itemName}`);
   }
 
   await page.goto('/');
@@ -99,21 +93,18 @@ test('card A borrows and returns by scanning, then card B finds nothing of A', a
   await getButton(page, 'Scan membership card').click();
   await expect(page.getByText('Now scan an item')).toBeVisible();
   await camera.showQrCode(buildItemUrl(server.url, atlas.qrCode));
-  await borrowItem();
-  await openScanner();
+  await borrowItem('Atlas');
   await camera.showBarcode('9780804429573');
-  await borrowItem();
+  await borrowItem('Poems');
   const loans = await listLoans();
   expect(loans.map(loan => loan.status)).toEqual(['on_loan', 'on_loan']);
 
-  await openScanner();
   await camera.showQrCode(buildItemUrl(server.url, atlas.qrCode));
   await page.getByRole('button', {name: 'Return', exact: true}).click();
   await expect(page.getByText('Atlas is returned.')).toBeVisible();
   const firstSession = await copySession(page, server);
   expect(await readStorage(page)).toContain('Amara Okafor');
 
-  await openScanner();
   await camera.showQrCode(buildCardUrl(server.url, secondCard.cardToken));
   await expect(getSessionBar(page)).toContainText('Bruno Lima');
   await getButton(page, 'Back').click();
@@ -145,7 +136,9 @@ test('a card session warns, and ends after 2 minutes without input', async ({
   page,
   server,
 }) => {
-  const card = await (await server.createGroup()).addCard('Mia');
+  const group = await server.createGroup();
+  await group.createItem({name: 'Atlas'});
+  const card = await group.addCard('Mia');
   const warning = page.getByText('Are you still there?');
   // Date.now is fixed between steps while timers keep running, so no step races a timer.
   let nowMs = Date.now();
@@ -158,10 +151,14 @@ test('a card session warns, and ends after 2 minutes without input', async ({
   await advanceTime(91_000);
   await expect(warning).toBeVisible();
   await getButton(page, 'Keep going').click();
+  await page.getByRole('button', {name: 'Atlas'}).click();
+  await getButton(page, 'Borrow now').click();
   await advanceTime(60_000);
   await expect(warning).toBeHidden();
   await advanceTime(31_000);
-  await expect(warning).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText(
+    'You’ll be signed out in 29 seconds.',
+  );
   await advanceTime(30_000);
 
   await expectSignedOut(page);

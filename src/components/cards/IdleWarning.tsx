@@ -5,13 +5,13 @@ import {createThemedStyles, spacing} from '../../theme';
 import {EmptyState} from '../common/EmptyState';
 
 interface IdleWarningProps {
-  remainingSeconds: number;
+  countdown: string;
   onDismiss: () => void;
 }
 
 /** An overlay instead of a Dialog, because iOS cannot present a second modal beside an open one. */
 export function IdleWarning({
-  remainingSeconds,
+  countdown,
   onDismiss,
 }: IdleWarningProps): ReactElement {
   const {t} = useTranslation();
@@ -28,7 +28,7 @@ export function IdleWarning({
         icon="timer"
         tone="warning"
         title={title}
-        message={t('cards.session.idleCountdown', {count: remainingSeconds})}
+        message={countdown}
         action={{title: t('cards.session.keepGoing'), onPress: onDismiss}}
       />
     </View>

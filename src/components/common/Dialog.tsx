@@ -1,5 +1,5 @@
 import {Overlay} from '@rneui/themed';
-import type {ReactElement, ReactNode} from 'react';
+import {useContext, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {
@@ -9,6 +9,8 @@ import {
   sizes,
   spacing,
 } from '../../theme';
+import {Callout} from './Callout';
+import {DialogWarningContext} from './dialogWarningContext';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -34,6 +36,7 @@ export function Dialog({
 }: DialogProps): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
+  const warning = useContext(DialogWarningContext);
   if (!visible) {
     return null;
   }
@@ -65,6 +68,11 @@ export function Dialog({
           />
         )}
       </View>
+      {warning ? (
+        <View style={styles.content}>
+          <Callout tone="warning" message={warning} />
+        </View>
+      ) : null}
       {scrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useBorrowNow} from '../../hooks/useReservations';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useResumeScanning} from '../../navigation/useResumeScanning';
 import type {ItemReference} from '../../services/lendingApi';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
@@ -34,6 +35,7 @@ export function BorrowNowDialog({
 }: BorrowNowDialogProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const resumeScanning = useResumeScanning();
   const showToast = useToast();
   const isOnline = useIsOnline();
   const {formatEnd} = useLoanText();
@@ -52,6 +54,7 @@ export function BorrowNowDialog({
             }),
           );
           onClose();
+          resumeScanning();
         },
       },
     );

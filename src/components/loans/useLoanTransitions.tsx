@@ -3,7 +3,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useReservationTransition} from '../../hooks/useReservations';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {navigationRef} from '../../navigation/navigationRef';
+import {useResumeScanning} from '../../navigation/useResumeScanning';
 import type {TransitionRequest} from '../../services/reservationsApi';
 import type {ConfirmOptions} from '../common/ConfirmDialog';
 import {useConfirm} from '../common/ConfirmProvider';
@@ -24,7 +25,7 @@ interface LoanTransitions {
 
 export function useLoanTransitions(reservation: Reservation): LoanTransitions {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
+  const resumeScanning = useResumeScanning();
   const confirm = useConfirm();
   const showToast = useToast();
   const {formatPeriod} = useFormatters();
@@ -41,13 +42,16 @@ export function useLoanTransitions(reservation: Reservation): LoanTransitions {
       saved.status === 'returned_pending' ? 'returnPending' : transition;
     const reportAction = {
       title: t('loans.actions.reportCondition'),
-      onPress: () => navigation.navigate('ReturnCondition', {reservationId}),
+      onPress: () => navigationRef.navigate('ReturnCondition', {reservationId}),
     };
     showToast(
       t(`loans.results.${resultKey}`, {itemName, end: formatEnd(saved)}),
       'success',
       saved.actions.includes('reportCondition') ? reportAction : undefined,
     );
+    if (transition === 'pickup' || transition === 'return') {
+      resumeScanning();
+    }
   }
 
   const confirmations: Partial<Record<TransitionName, ConfirmOptions>> = {

@@ -85,7 +85,7 @@ test('a class scans in its books, and 24 pupils with printed cards share one tab
     }
     await expectToast(tablet, expectedToast);
     await camera.clear();
-    await closeScreens(tablet, 1);
+    await expect(tablet.getByText('Scan an item to borrow')).toBeVisible();
   }
 
   const borrowBook = title =>
