@@ -223,7 +223,11 @@ export const imports = {
     cell_too_long: 'This text is too long.',
     too_many_cells:
       'This row has more cells than there are headings. Put quotation marks around text that contains a comma.',
-    total_row: 'This looks like a row of totals, not an item.',
+    total_row: 'This looks like a row of totals. If it isn’t, change its name.',
+    section_heading:
+      'This looks like a section heading or a note. If it isn’t, fill in another of its cells.',
+    merged_name:
+      'Its name is merged with row {{firstRowNumber}}. If it is a separate item, give it its own name or stock.',
     unknown_id:
       'This group has no such item, or it is archived. Empty the cell to add the row as a new item.',
     repeated_id: 'The same item is already in row {{firstRowNumber}}.',

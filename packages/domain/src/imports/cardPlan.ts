@@ -1,13 +1,9 @@
 import {cardLabelSchema} from '../cards/schemas';
 import {checkFormulaError, validateCellValue} from './cellValues';
 import type {CardImportField} from './fields';
+import {checkRowStructure, createRowError} from './rowErrors';
 import type {NamedRow, RowError} from './schemas';
-import {
-  checkCellCount,
-  createRowError,
-  getCell,
-  type ImportTable,
-} from './table';
+import {getCell, type ImportTable} from './table';
 
 export type CardTable = ImportTable<CardImportField>;
 
@@ -24,13 +20,13 @@ export function planCardImport(
   const creates: NamedRow[] = [];
   const rowErrors: RowError[] = [];
   for (const row of table.rows) {
-    const cellCountError = checkCellCount(table, row);
+    const structureError = checkRowStructure(table, row);
     const text = getCell(table, row, 'cardLabel') ?? '';
     const label =
       checkFormulaError(text) ??
       validateCellValue('cardLabel', cardLabelSchema, text);
-    if (cellCountError) {
-      rowErrors.push(cellCountError);
+    if (structureError) {
+      rowErrors.push(structureError);
     } else if (label.error) {
       rowErrors.push(createRowError(row, 'cardLabel', label.error));
     } else if (creates.length >= freeMembershipCount) {

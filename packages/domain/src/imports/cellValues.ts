@@ -2,7 +2,7 @@ import type * as z from 'zod';
 import {classifyIssue} from '../common/fieldErrors';
 import {normalizeSearchText} from '../common/text';
 import type {ImportField} from './fields';
-import {isFormulaError} from './formulas';
+import {isFormulaError, unwrapTextLiteral} from './formulas';
 import {parseDecimal} from './numbers';
 import {
   createParseFailure,
@@ -22,9 +22,8 @@ const FALSE_WORDS = new Set(
   ),
 );
 
-const MAX_TOTAL_LABEL_LENGTH = 40;
-const TOTAL_LABEL_PATTERN =
-  /^((grand|sub-?)?total(s|items|count|qty|quantity|cost|value)?|[総合小]?計|総合計|合計(数|数量|金額))(\(.*\))?:?$/;
+/** Units that count single pieces. `2 boxes` and `2 dozen` stay errors. */
+const COUNT_UNIT_PATTERN = /([\d０-９])\s?(pcs?\.?|[個台冊本枚点脚])$/i;
 
 const MAX_QUOTED_LENGTH = 40;
 
@@ -48,6 +47,12 @@ export function parseIntegerCell(text: string): ParseResult<number> {
     : result;
 }
 
+export function parseQuantityCell(text: string): ParseResult<number> {
+  return parseIntegerCell(
+    unwrapTextLiteral(text).replace(COUNT_UNIT_PATTERN, '$1'),
+  );
+}
+
 export function checkFormulaError(text: string): ParseFailure | undefined {
   return isFormulaError(text)
     ? createParseFailure(
@@ -56,14 +61,6 @@ export function checkFormulaError(text: string): ParseFailure | undefined {
         {value: text},
       )
     : undefined;
-}
-
-/** Matches the label of a totals row below a table. */
-export function isTotalLabel(text: string): boolean {
-  return (
-    text.length <= MAX_TOTAL_LABEL_LENGTH &&
-    TOTAL_LABEL_PATTERN.test(normalizeSearchText(text).replace(/\s/g, ''))
-  );
 }
 
 /** Matches text that stands for a missing value. */

@@ -11,6 +11,7 @@ export * from './itemRows';
 export * from './limits';
 export * from './numbers';
 export * from './parseResult';
+export * from './rowErrors';
 export * from './schemas';
 export * from './sheets';
 export * from './table';

@@ -8,7 +8,7 @@ import {mergeIsbnEntries} from './isbnBatch';
 import type {ExportedItem, ItemValues} from './itemCells';
 import type {ItemImportPlan} from './itemPlan';
 import type {IsbnImportInput, IsbnMatch} from './schemas';
-import {createRowError} from './table';
+import {createRowError} from './rowErrors';
 
 export interface IsbnImportState {
   /** The unarchived items that the group owns, by ISBN-13. */

@@ -8,6 +8,7 @@ import {
   isPlaceholder,
   parseBooleanCell,
   parseIntegerCell,
+  parseQuantityCell,
   validateCellValue,
 } from './cellValues';
 import {ITEM_VALUE_FIELDS, type ItemValueField} from './fields';
@@ -44,9 +45,6 @@ const BLANK_VALUES: Partial<ItemValues> = {
 /** Fields in which a placeholder counts as blank. Free text is kept as typed. */
 const PLACEHOLDER_FIELDS: ItemValueField[] = ['hashtags', 'isbn', 'folder'];
 
-/** Units that count single pieces. `2 boxes` and `2 dozen` stay errors. */
-const COUNT_UNIT_PATTERN = /([\d０-９])\s?(pcs?\.?|[個台冊本枚点脚])$/i;
-
 function parsePriceCell(text: string, currency: string): ParseResult<number> {
   // Accounting formats write zero as `€ -`.
   const result = /^(free|無料|\p{Sc}?\s*-\s*\p{Sc}?)$/iu.test(text)
@@ -73,9 +71,7 @@ function convertCell(
       // Goodreads writes a missing ISBN as `=""`, and LibraryThing as `[]`.
       return unwrapTextLiteral(text) ? parseIsbnCell(text) : {value: null};
     case 'stock':
-      return parseIntegerCell(
-        unwrapTextLiteral(text).replace(COUNT_UNIT_PATTERN, '$1'),
-      );
+      return parseQuantityCell(text);
     case 'maxDays':
     case 'graceBefore':
     case 'graceAfter':

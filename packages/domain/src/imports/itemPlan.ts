@@ -9,9 +9,10 @@ import {
   type PlannedCreate,
   type PlannedUpdate,
 } from './itemRows';
+import {checkRowStructure, createRowError} from './rowErrors';
 import type {RowError} from './schemas';
 import type {SheetRow} from './sheets';
-import {checkCellCount, createRowError, getCell} from './table';
+import {getCell} from './table';
 
 export interface ItemImportState {
   currency: string;
@@ -99,7 +100,7 @@ export function planItemImport(
     rowErrors: [],
   };
   for (const row of table.rows) {
-    const outcome = checkCellCount(table, row) ?? planRow(row);
+    const outcome = checkRowStructure(table, row) ?? planRow(row);
     if ('code' in outcome) {
       plan.rowErrors.push(outcome);
     } else if ('values' in outcome) {

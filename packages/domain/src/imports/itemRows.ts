@@ -1,6 +1,6 @@
 import {idSchema} from '../common/fieldSchemas';
 import {normalizeSearchText} from '../common/text';
-import {isTotalLabel} from './cellValues';
+import {DEFAULT_ITEM_SETTINGS} from '../items/defaults';
 import {ITEM_VALUE_FIELDS, type ItemImportField} from './fields';
 import {
   formatItemCell,
@@ -9,10 +9,10 @@ import {
   type ItemValue,
   type ItemValues,
 } from './itemCells';
-import {DEFAULT_ITEM_SETTINGS} from '../items/defaults';
+import {createRowError} from './rowErrors';
 import type {ItemFieldChange, RowError} from './schemas';
 import type {SheetRow} from './sheets';
-import {createRowError, getCell, type ImportTable} from './table';
+import {getCell, type ImportTable} from './table';
 
 export type ItemTable = ImportTable<ItemImportField>;
 
@@ -49,16 +49,6 @@ export function parseCreateRow(
     const text = getCell(table, row, field);
     if (!text) {
       continue;
-    }
-    if (
-      field === 'name' &&
-      isTotalLabel(text) &&
-      !getCell(table, row, 'isbn')
-    ) {
-      return createRowError(row, field, {
-        code: 'total_row',
-        message: `name "${text}" marks a totals row`,
-      });
     }
     const {value, error} = parseItemCell(field, text, currency);
     if (error) {

@@ -45,6 +45,7 @@ const fileOptionsSchema = z.object({
   encoding: createTextSchema(0, 40).optional(),
   sheetName: z.string().max(200).optional(),
   hasHeader: z.stringbool().optional(),
+  skipNameOnlyRows: z.stringbool().optional(),
 });
 
 /** The text fields of POST /items/import. */
@@ -66,6 +67,16 @@ const importFieldSchema = z.enum([
   ...CARD_IMPORT_FIELDS,
 ]);
 
+const namedRowSchema = z.object({rowNumber: z.int(), name: z.string()});
+export type NamedRow = z.output<typeof namedRowSchema>;
+
+const rowSummarySchema = z.object({
+  rowCount: z.int(),
+  /** The leading rows, each named by its first value. */
+  samples: z.array(namedRowSchema),
+});
+export type RowSummary = z.output<typeof rowSummarySchema>;
+
 const importLayoutSchema = z.object({
   /** The sheets that hold values; empty for a CSV file. */
   sheetNames: z.array(z.string()),
@@ -81,6 +92,10 @@ const importLayoutSchema = z.object({
       sample: z.string(),
     }),
   ),
+  /** Section headings and totals, which are neither imported nor errors. */
+  ignoredRows: rowSummarySchema,
+  /** Rows with only a name among rows with more. They are imported unless skipNameOnlyRows is set. */
+  nameOnlyRows: rowSummarySchema,
 });
 export type ImportLayout = z.output<typeof importLayoutSchema>;
 export type ImportColumn = ImportLayout['columns'][number];
@@ -104,9 +119,6 @@ const skippedRowsSchema = z.object({
   rows: z.array(z.array(z.string())),
 });
 export type SkippedRows = z.output<typeof skippedRowsSchema>;
-
-const namedRowSchema = z.object({rowNumber: z.int(), name: z.string()});
-export type NamedRow = z.output<typeof namedRowSchema>;
 
 const itemValueSchema = z
   .union([z.string(), z.number(), z.boolean(), z.array(z.string())])

@@ -8,11 +8,21 @@ import type {ImportField} from './fields';
 import {IMPORT_LIMITS} from './limits';
 import type {TableFormat} from './tableFormats';
 
+/** The bounds are inclusive. */
+export interface MergedRange {
+  firstRowNumber: number;
+  lastRowNumber: number;
+  firstColumnIndex: number;
+  lastColumnIndex: number;
+}
+
 export interface SheetRow {
   /** The number that a spreadsheet shows, counting empty rows. */
   rowNumber: number;
   /** Trimmed, with `\n` as the only line break. */
   cells: string[];
+  /** The merged ranges that cross this row, each at its firstColumnIndex, where cells holds its value. */
+  mergedRanges?: (MergedRange | undefined)[];
 }
 
 export interface Sheet {

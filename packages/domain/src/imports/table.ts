@@ -1,16 +1,23 @@
-import {DomainError, type FieldError} from '../common/errors';
+import {DomainError} from '../common/errors';
+import {isContinuationRow, selectBodyRows} from './bodyRows';
 import {buildHeaders, mapColumns, type ColumnMapping} from './columnMapping';
+import {resolveDittoMarks} from './dittoMarks';
 import type {ImportField} from './fields';
 import {unescapeFormula} from './formulas';
-import type {ImportLayout, RowError, SkippedRows} from './schemas';
+import {classifyRows, type RowClassification} from './rowClassification';
+import type {RowColumns} from './rowValues';
+import type {ImportLayout} from './schemas';
 import {findHeaderRow, selectSheet, type SheetRow, type Sheet} from './sheets';
 import type {TableFormat} from './tableFormats';
+import {describeColumns, summarizeRows} from './tableLayout';
 
 export interface TableOptions<Field extends ImportField = ImportField> {
   sheetName?: string;
   columnMapping?: ColumnMapping<Field>;
   /** false reads every row as data and names the columns `(A)`, `(B)` and so on. */
   hasHeader?: boolean;
+  /** true reads layout.nameOnlyRows as section headings. */
+  skipNameOnlyRows?: boolean;
 }
 
 export interface ImportTable<Field extends ImportField> {
@@ -18,106 +25,112 @@ export interface ImportTable<Field extends ImportField> {
   columnIndexes: ReadonlyMap<Field, number>;
   /** The column indexes of the format's identifyingFields. */
   identifyingIndexes: number[];
-  /** The data rows. */
+  /** The rows to import or to report as errors. */
   rows: SheetRow[];
+  errorsByRow: RowClassification['errorsByRow'];
   layout: ImportLayout;
 }
-
-const MAX_SAMPLE_LENGTH = 80;
-const DITTO_MARKS = new Set<string | undefined>(['〃', '同上']);
-/** Bounds the text that a small file of ditto marks expands to. */
-const MAX_DITTO_VALUE_LENGTH = 120;
 
 function countColumns(rows: SheetRow[]): number {
   return rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
 }
 
-/** Matches a horizontal rule, or the code fence around a pasted table. */
-function isSeparatorRow({cells}: SheetRow): boolean {
-  return cells.every(cell => /^([-=_`]{3,200})?$/.test(cell));
-}
-
-/** Printed and concatenated lists repeat their header. */
-function isSameRow(first: SheetRow, second: SheetRow): boolean {
-  return (
-    first.cells.length === second.cells.length &&
-    first.cells.every((cell, index) => cell === second.cells[index])
-  );
-}
-
-/** Replaces each ditto mark in the columns with the value above it. */
-function resolveDittoMarks(
+/** Returns a mapping that ignores the columns whose header names a field by coincidence. */
+function mapUnrelatedColumns<Field extends ImportField>(
+  headers: string[],
   rows: SheetRow[],
-  columnIndexes: Iterable<number>,
-): void {
-  for (const columnIndex of columnIndexes) {
-    rows.forEach(({cells}, rowIndex) => {
-      const previousValue = rows[rowIndex - 1]?.cells[columnIndex] ?? '';
-      if (
-        DITTO_MARKS.has(cells[columnIndex]) &&
-        previousValue.length <= MAX_DITTO_VALUE_LENGTH
-      ) {
-        cells[columnIndex] = previousValue;
-      }
-    });
-  }
+  format: TableFormat<Field>,
+): ColumnMapping<Field> {
+  const unrelatedHeaders = headers.filter((header, columnIndex) =>
+    format.isUnrelatedColumn?.(header, () =>
+      rows.map(({cells}) => cells[columnIndex] ?? ''),
+    ),
+  );
+  return Object.fromEntries(unrelatedHeaders.map(header => [header, null]));
+}
+
+function buildRowColumns<Field extends ImportField>(
+  {
+    identifyingFields: [nameField, ...keyFields],
+    quantityField,
+    folderField,
+  }: TableFormat<Field>,
+  columnIndexes: ReadonlyMap<Field | undefined, number>,
+  tableIndexes: number[],
+): RowColumns {
+  return {
+    nameIndex: columnIndexes.get(nameField) ?? -1,
+    quantityIndex: columnIndexes.get(quantityField) ?? -1,
+    hasQuantityField: quantityField !== undefined,
+    folderIndex: columnIndexes.get(folderField) ?? -1,
+    keyIndexes: keyFields.flatMap(field => columnIndexes.get(field) ?? []),
+    mappedIndexes: [...columnIndexes.values()],
+    tableIndexes,
+  };
 }
 
 /**
- * Locates the header and maps its columns. The row limit and missing_name_column errors
- * carry details.layout, so that a client can offer another sheet or columnMapping.
+ * Locates the header, maps its columns and classifies its rows. The row limit and missing_name_column
+ * errors carry details.layout, so that a client can offer another sheet or columnMapping.
  */
 export function readTable<Field extends ImportField>(
   sheets: Sheet[],
   format: TableFormat<Field>,
-  {sheetName, columnMapping, hasHeader = true}: TableOptions<Field> = {},
+  {
+    sheetName,
+    columnMapping,
+    hasHeader = true,
+    skipNameOnlyRows,
+  }: TableOptions<Field> = {},
 ): ImportTable<Field> {
   const sheet = selectSheet(sheets, format, sheetName);
   const headerIndex = hasHeader
     ? findHeaderRow(sheet.rows, format, columnMapping).rowIndex
     : -1;
   const headerRow = sheet.rows[headerIndex];
-  const bodyRows = sheet.rows.slice(headerIndex + 1);
-  const rows = bodyRows.filter(
-    row => !isSeparatorRow(row) && !(headerRow && isSameRow(row, headerRow)),
-  );
+  const body = selectBodyRows(sheet.rows, headerIndex);
 
   const headers = buildHeaders(
     headerRow?.cells ?? [],
-    countColumns(headerRow ? [headerRow] : rows),
-  );
-  const unrelatedHeaders = headers.filter((header, columnIndex) =>
-    format.isUnrelatedColumn?.(header, () =>
-      rows.map(({cells}) => cells[columnIndex] ?? ''),
-    ),
+    countColumns(headerRow ? [headerRow] : body.rows),
   );
   const columnIndexes = mapColumns(headers, format, {
-    ...Object.fromEntries(unrelatedHeaders.map(header => [header, null])),
+    ...mapUnrelatedColumns(headers, body.rows, format),
     ...columnMapping,
   });
-  const fieldsByIndex = new Map(
-    [...columnIndexes].map(([field, columnIndex]) => [columnIndex, field]),
+  const columns = buildRowColumns(
+    format,
+    columnIndexes,
+    [...headers.keys()].filter(index => headerRow?.cells[index] !== ''),
   );
+
+  const isExport = headers.includes('id');
+  const candidateRows = body.rows.filter(
+    row => !isContinuationRow(row, headerRow, columns),
+  );
+  const {ignoredRows, nameOnlyRows, errorsByRow} = classifyRows(
+    candidateRows,
+    columns,
+    isExport,
+  );
+  const omittedRows = new Set(
+    ignoredRows.concat(skipNameOnlyRows ? nameOnlyRows : []),
+  );
+  const rows = candidateRows.filter(row => !omittedRows.has(row));
+  const entryRows = rows.filter(row => !errorsByRow.has(row));
+
   const layout: ImportLayout = {
     sheetNames: sheets.flatMap(candidate =>
       candidate.rows.length > 0 ? (candidate.name ?? []) : [],
     ),
     sheetName: sheet.name,
     headerRowNumber: headerRow?.rowNumber ?? null,
-    columns: headers.flatMap((header, columnIndex) => {
-      const sampleRow = rows.find(row => row.cells[columnIndex]);
-      const sample = sampleRow?.cells[columnIndex] ?? '';
-      return sample || headerRow?.cells[columnIndex]
-        ? {
-            header,
-            field: fieldsByIndex.get(columnIndex) ?? null,
-            sample: sample.slice(0, MAX_SAMPLE_LENGTH),
-          }
-        : [];
-    }),
+    columns: describeColumns(headers, headerRow, entryRows, columnIndexes),
+    ignoredRows: summarizeRows([...body.titleRows, ...ignoredRows]),
+    nameOnlyRows: summarizeRows(nameOnlyRows),
   };
 
-  if (bodyRows.length > format.maxRowCount) {
+  if (sheet.rows.length - (headerIndex + 1) > format.maxRowCount) {
     throw new DomainError(
       format.rowLimitCode,
       `The file has more than ${format.maxRowCount} rows; split it into smaller files`,
@@ -135,10 +148,17 @@ export function readTable<Field extends ImportField>(
     );
   }
   // An export holds stored text, in which a ditto mark is literal.
-  if (!headers.includes('id')) {
-    resolveDittoMarks(rows, columnIndexes.values());
+  if (!isExport) {
+    resolveDittoMarks(entryRows, columnIndexes.values());
   }
-  return {headers, columnIndexes, identifyingIndexes, rows, layout};
+  return {
+    headers,
+    columnIndexes,
+    identifyingIndexes,
+    rows,
+    errorsByRow,
+    layout,
+  };
 }
 
 /** Returns undefined if field has no column, and '' for a blank cell. */
@@ -151,42 +171,4 @@ export function getCell<Field extends ImportField>(
   return columnIndex === undefined
     ? undefined
     : unescapeFormula(row.cells[columnIndex] ?? '');
-}
-
-export function createRowError(
-  {rowNumber}: Pick<SheetRow, 'rowNumber'>,
-  column: ImportField | null,
-  error: FieldError,
-): RowError {
-  return {rowNumber, column, ...error};
-}
-
-/** A value beyond the last header means that an unquoted delimiter has shifted the row's cells. */
-export function checkCellCount(
-  {headers}: ImportTable<ImportField>,
-  row: SheetRow,
-): RowError | undefined {
-  return row.cells.slice(headers.length).some(cell => cell !== '')
-    ? createRowError(row, null, {
-        code: 'too_many_cells',
-        message: `The row has ${row.cells.length} cells but the header has ${headers.length}; quote cells that contain the delimiter`,
-      })
-    : undefined;
-}
-
-/** Returns the original cells of the rows in rowErrors, in the same order. */
-export function collectSkippedRows(
-  table: ImportTable<ImportField>,
-  rowErrors: RowError[],
-): SkippedRows {
-  const cellsByRowNumber = new Map(
-    table.rows.map(row => [row.rowNumber, row.cells]),
-  );
-  return {
-    headers: table.headers,
-    identifyingIndexes: table.identifyingIndexes,
-    rows: rowErrors.map(({rowNumber}) =>
-      (cellsByRowNumber.get(rowNumber) ?? []).map(unescapeFormula),
-    ),
-  };
 }

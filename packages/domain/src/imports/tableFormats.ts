@@ -6,8 +6,10 @@ import {IMPORT_LIMITS} from './limits';
 export interface TableFormat<Field extends ImportField> {
   /** Keyed by the normalised field names and synonyms. */
   fieldsByHeader: ReadonlyMap<string, Field>;
-  /** At least one of these must have a column. */
+  /** At least one of these must have a column. The first is the name. */
   identifyingFields: readonly Field[];
+  quantityField?: Field;
+  folderField?: Field;
   /** Whether to ignore a column although its header names a field. */
   isUnrelatedColumn?(header: string, listCells: () => string[]): boolean;
   maxRowCount: number;
@@ -66,6 +68,8 @@ export const ITEM_TABLE_FORMAT: TableFormat<ItemImportField> = {
     userReturn: 'self return, ユーザー返却',
   }),
   identifyingFields: ['name', 'isbn', 'id'],
+  quantityField: 'stock',
+  folderField: 'folder',
   // An export's header is exactly `id`. An `ID` column without a UUID is the inventory's own numbering.
   isUnrelatedColumn: (header, listCells) =>
     header !== 'id' &&

@@ -3,10 +3,13 @@ import {TextDecoder} from 'node:util';
 import {parentPort, workerData} from 'node:worker_threads';
 import {unzipSync, zipSync} from 'fflate';
 import readExcelFile from 'read-excel-file/node';
+import {retypeErrorCells} from './formulaErrors.js';
+import {applyMergedRanges, readMergedRanges} from './mergedRanges.js';
 
 const {
   bytes,
   hasFormulaErrors,
+  hasMergedCells,
   maxBufferBytes,
   maxCellCount,
   maxRowCount,
@@ -20,42 +23,36 @@ setInterval(() => {
   }
 }, 20).unref();
 
-/** A formula without a saved value, as scripts write it. With t="str", an empty value is its result. */
-const UNCALCULATED_CELL_PATTERN =
-  /<c (r="\w+")(?![^<>]* t="str")[^<>]*><f\b[^<>]*(?:\/>|>[^<]*<\/f>)(?:<v ?\/>|<v><\/v>)?<\/c>/g;
-
-/** Retypes error cells such as #N/A, and uncalculated formulas, as text, because the reader would return them as empty. */
-function retypeErrorCells(zipBytes) {
-  const entries = unzipSync(zipBytes);
-  for (const path of Object.keys(entries).filter(name =>
-    name.includes('worksheets/'),
-  )) {
-    const xml = new TextDecoder().decode(entries[path]);
-    entries[path] = Buffer.from(
-      xml
-        .replace(
-          UNCALCULATED_CELL_PATTERN,
-          '<c $1 t="e"><v>#UNCALCULATED!</v></c>',
-        )
-        .replaceAll(' t="e"', ' t="str"'),
-    );
+/** Returns the bytes to give to the reader, and the merged ranges, which it does not report. */
+function prepareWorkbook() {
+  const entries = hasFormulaErrors || hasMergedCells ? unzipSync(bytes) : {};
+  const readEntry = path => new TextDecoder().decode(entries[path]);
+  const rangesBySheetIndex = hasMergedCells ? readMergedRanges(readEntry) : [];
+  if (!hasFormulaErrors) {
+    return {zipBytes: bytes, rangesBySheetIndex};
   }
-  return zipSync(entries, {level: 0});
+  for (const path of Object.keys(entries)) {
+    if (path.includes('worksheets/')) {
+      entries[path] = Buffer.from(retypeErrorCells(readEntry(path)));
+    }
+  }
+  return {zipBytes: zipSync(entries, {level: 0}), rangesBySheetIndex};
 }
 
-const workbook = Buffer.from(
-  hasFormulaErrors ? retypeErrorCells(bytes) : bytes,
+const {zipBytes, rangesBySheetIndex} = prepareWorkbook();
+const sheets = (await readExcelFile(Buffer.from(zipBytes))).map(
+  ({sheet, data}, sheetIndex) => {
+    const rows = data
+      .flatMap((values, index) =>
+        values.some(value => value !== null)
+          ? {rowNumber: index + 1, values}
+          : [],
+      )
+      .slice(0, maxRowCount);
+    applyMergedRanges(rows, rangesBySheetIndex[sheetIndex] ?? []);
+    return {name: sheet, rows};
+  },
 );
-const sheets = (await readExcelFile(workbook)).map(({sheet, data}) => ({
-  name: sheet,
-  rows: data
-    .flatMap((values, index) =>
-      values.some(value => value !== null)
-        ? {rowNumber: index + 1, values}
-        : [],
-    )
-    .slice(0, maxRowCount),
-}));
 
 // A shared string is copied once for each cell that uses it, so the message can be far larger than this heap.
 let cellCount = 0;

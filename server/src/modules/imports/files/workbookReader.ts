@@ -3,19 +3,20 @@ import {
   IMPORT_LIMITS,
   normalizeLineBreaks,
   type Sheet,
+  type SheetRow,
 } from '@lendcrate/domain';
 import {createSheetRow, MAX_CELL_COUNT, MAX_READ_ROW_COUNT} from './sheetRows';
 import {
   createUnreadableWorkbookError,
   createWorkbookSizeError,
 } from './workbookErrors';
-import {inspectZip} from './zipInspection';
+import {inspectZip, type ZipInspection} from './zipInspection';
 
 type CellValue = string | number | boolean | Date | null;
 
 interface WorkerSheet {
   name: string;
-  rows: {rowNumber: number; values: CellValue[]}[];
+  rows: (Omit<SheetRow, 'cells'> & {values: CellValue[]})[];
 }
 
 const WORKER_HEAP_MB = 256;
@@ -28,14 +29,14 @@ let workerQueue: Promise<unknown> = Promise.resolve();
 
 async function runWorker(
   bytes: Buffer,
-  hasFormulaErrors: boolean,
+  inspection: ZipInspection,
 ): Promise<WorkerSheet[]> {
   const worker = new Worker(new URL('./workbook.worker.js', import.meta.url), {
     execArgv: [],
     resourceLimits: {maxOldGenerationSizeMb: WORKER_HEAP_MB},
     workerData: {
       bytes,
-      hasFormulaErrors,
+      ...inspection,
       maxBufferBytes: 3 * IMPORT_LIMITS.inflatedBytes,
       maxCellCount: MAX_CELL_COUNT,
       maxRowCount: MAX_READ_ROW_COUNT,
@@ -89,16 +90,14 @@ function formatCellValue(value: CellValue): string {
 }
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  const {hasFormulaErrors} = await inspectZip(bytes);
-  const workerResult = workerQueue.then(() =>
-    runWorker(bytes, hasFormulaErrors),
-  );
+  const inspection = await inspectZip(bytes);
+  const workerResult = workerQueue.then(() => runWorker(bytes, inspection));
   workerQueue = Promise.allSettled([workerResult]).then(() => undefined);
   return (await workerResult).map(({name, rows}) => ({
     name,
-    rows: rows.flatMap(
-      ({rowNumber, values}) =>
-        createSheetRow(rowNumber, values.map(formatCellValue)) ?? [],
-    ),
+    rows: rows.flatMap(({rowNumber, values, mergedRanges}) => {
+      const row = createSheetRow(rowNumber, values.map(formatCellValue));
+      return row ? {mergedRanges, ...row} : [];
+    }),
   }));
 }

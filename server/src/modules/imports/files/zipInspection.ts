@@ -8,6 +8,7 @@ import {
 
 export interface ZipInspection {
   hasFormulaErrors: boolean;
+  hasMergedCells: boolean;
 }
 
 const MAX_ENTRY_COUNT = 25_000;
@@ -28,6 +29,7 @@ async function inspectEntries(bytes: Buffer): Promise<ZipInspection> {
   }
   let inflatedBytes = 0;
   let hasFormulaErrors = false;
+  let hasMergedCells = false;
   for await (const entry of zipFile.eachEntry()) {
     inflatedBytes += entry.uncompressedSize;
     if (inflatedBytes > IMPORT_LIMITS.inflatedBytes) {
@@ -41,13 +43,14 @@ async function inspectEntries(bytes: Buffer): Promise<ZipInspection> {
       if (entry.fileName.includes('worksheets/')) {
         xml = xml.slice(-CHUNK_OVERLAP_LENGTH) + chunk.toString('latin1');
         hasFormulaErrors ||= ERROR_CELL_PATTERN.test(xml);
+        hasMergedCells ||= xml.includes('mergeCell ');
         if (DISTANT_CELL_PATTERN.test(xml)) {
           throw createSheetSizeError();
         }
       }
     }
   }
-  return {hasFormulaErrors};
+  return {hasFormulaErrors, hasMergedCells};
 }
 
 /** Streams every entry once, and refuses a zip bomb or a huge sparse sheet before any of it is held in memory. */
