@@ -1,6 +1,8 @@
 import {formatMajorUnits} from '../common/money';
 import {FOLDER_PATH_SEPARATOR, splitFolderPath} from '../items/folderPaths';
 import {folderPathSchema} from '../items/folderSchemas';
+import {normalizeHashtag} from '../items/hashtags';
+import {FOLDER_LIMITS, ITEM_LIMITS} from '../items/limits';
 import {itemSettingsSchema, type ItemSettings} from '../items/schemas';
 import {findPriceError} from '../payments/prices';
 import {
@@ -45,6 +47,34 @@ const BLANK_VALUES: Partial<ItemValues> = {
 /** Fields in which a placeholder counts as blank. Free text is kept as typed. */
 const PLACEHOLDER_FIELDS: ItemValueField[] = ['hashtags', 'isbn', 'folder'];
 
+const HASHTAG_PATTERN = /[^\s#＃﹟,;、，；､]+/g;
+
+/** Returns the distinct hashtags, and stops at the first one over the limit. */
+function splitHashtagCell(text: string): string[] {
+  const hashtagsByKey = new Map<string, string>();
+  for (const [hashtag] of text.matchAll(HASHTAG_PATTERN)) {
+    const key = normalizeHashtag(hashtag);
+    if (key !== '' && !hashtagsByKey.has(key)) {
+      hashtagsByKey.set(key, hashtag);
+    }
+    if (hashtagsByKey.size > ITEM_LIMITS.hashtagCount) {
+      break;
+    }
+  }
+  return [...hashtagsByKey.values()];
+}
+
+function parseFolderCell(text: string): ParseResult<string | null> {
+  const names = validateCellValue(
+    'folder',
+    folderPathSchema,
+    splitFolderPath(text).slice(0, FOLDER_LIMITS.depth + 1),
+  );
+  return names.error
+    ? names
+    : {value: names.value.join(FOLDER_PATH_SEPARATOR) || null};
+}
+
 function parsePriceCell(text: string, currency: string): ParseResult<number> {
   // Accounting formats write zero as `€ -`.
   const result = /^(free|無料|\p{Sc}?\s*-\s*\p{Sc}?)$/iu.test(text)
@@ -66,7 +96,7 @@ function convertCell(
     case 'publisher':
       return {value: text};
     case 'hashtags':
-      return {value: [text.replace(/[,;、，；､]/g, ' ')]};
+      return {value: splitHashtagCell(text)};
     case 'isbn':
       // Goodreads writes a missing ISBN as `=""`, and LibraryThing as `[]`.
       return unwrapTextLiteral(text) ? parseIsbnCell(text) : {value: null};
@@ -114,14 +144,7 @@ export function parseItemCell(
     return formulaFailure;
   }
   if (field === 'folder') {
-    const names = validateCellValue(
-      field,
-      folderPathSchema,
-      splitFolderPath(text),
-    );
-    return names.error
-      ? names
-      : {value: names.value.join(FOLDER_PATH_SEPARATOR) || null};
+    return parseFolderCell(text);
   }
   const converted = convertCell(field, text, currency);
   return converted.error

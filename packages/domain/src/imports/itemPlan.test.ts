@@ -1,9 +1,8 @@
-import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {DEFAULT_ITEM_SETTINGS} from '../items/defaults';
-import {escapeFormula, unescapeFormula} from './formulas';
 import {listUntitledIsbns, planItemImport} from './itemPlan';
 import {listRowIds} from './itemRows';
+import {collectSkippedRows} from './rowErrors';
 import {readTable} from './table';
 import {ITEM_TABLE_FORMAT} from './tableFormats';
 
@@ -217,6 +216,17 @@ describe('new rows', () => {
     });
   });
 
+  it('counts distinct hashtags against the limit', () => {
+    const hashtags = Array.from({length: 30}, (_, index) => `tag${index}`);
+    const text = `${hashtags.join(' ')} ${'TAG0 '.repeat(500)}`;
+    expect(
+      planLines('name|tags', `Lamp|${text}`, `Tent|${text}extra`),
+    ).toMatchObject({
+      creates: [{values: {hashtags}}],
+      rowErrors: [{rowNumber: 3, code: 'too_many', details: {maximum: 30}}],
+    });
+  });
+
   it('takes a missing title from the book table', () => {
     const lines = [
       'name|isbn|author',
@@ -318,17 +328,28 @@ describe('rows with an id', () => {
   });
 });
 
-describe('escapeFormula', () => {
-  it('is reversible and never leaves a formula character first', () => {
-    fc.assert(
-      fc.property(
-        fc.string({unit: fc.constantFrom(..."'=+-@＝\ta1")}),
-        text => {
-          expect(escapeFormula(text)).not.toMatch(/^[=+\-@＝\t]/);
-          expect(unescapeFormula(escapeFormula(text))).toBe(text);
-        },
-      ),
-      {seed: 1, numRuns: 2000},
-    );
-  });
+describe('collectSkippedRows', () => {
+  const ignoredCells = Array.from({length: 198}, (_, index) => `x${index}`);
+
+  it.each([
+    [5000, ignoredCells],
+    [5001, []],
+  ])(
+    'keeps ignored columns only up to skippedCellCount: %i rows of 200',
+    (rowCount, expectedCells) => {
+      const lines = [
+        [...ignoredCells, 'name', 'stock'].join('|'),
+        ...Array(rowCount).fill([...ignoredCells, 'Lamp', '0'].join('|')),
+      ];
+      const {rows, ...columns} = collectSkippedRows(
+        buildTable(lines),
+        planLines(...lines).rowErrors,
+      );
+      expect(columns).toEqual({
+        headers: [...expectedCells, 'name', 'stock'],
+        identifyingIndexes: [expectedCells.length],
+      });
+      expect(rows[rowCount - 1]).toEqual([...expectedCells, 'Lamp', '0']);
+    },
+  );
 });

@@ -62,11 +62,11 @@ function planCreate(
   );
 }
 
-/** Decides each row's outcome: a row with an id updates that item, and any other creates one. */
-export function planItemImport(
+/** addRow adds a row's outcome to plan: a row with an id updates that item, and any other creates one. */
+export function createItemPlanner(
   table: ItemTable,
   state: ItemImportState,
-): ItemImportPlan {
+): {plan: ItemImportPlan; addRow: (row: SheetRow) => void} {
   const rowNumbersById = new Map<string, number>();
 
   const planRow = (row: SheetRow): PlannedCreate | PlannedUpdate | RowError => {
@@ -99,7 +99,7 @@ export function planItemImport(
     unchangedCount: 0,
     rowErrors: [],
   };
-  for (const row of table.rows) {
+  const addRow = (row: SheetRow): void => {
     const outcome = checkRowStructure(table, row) ?? planRow(row);
     if ('code' in outcome) {
       plan.rowErrors.push(outcome);
@@ -110,6 +110,15 @@ export function planItemImport(
     } else {
       plan.unchangedCount++;
     }
-  }
+  };
+  return {plan, addRow};
+}
+
+export function planItemImport(
+  table: ItemTable,
+  state: ItemImportState,
+): ItemImportPlan {
+  const {plan, addRow} = createItemPlanner(table, state);
+  table.rows.forEach(addRow);
   return plan;
 }

@@ -16,4 +16,6 @@ export const IMPORT_LIMITS = {
   headerSearchRowCount: 30,
   /** Rows listed for each outcome in a preview. Counts and row errors are always complete. */
   previewRowCount: 500,
+  /** Cells of skipped rows up to which a result includes the ignored columns. */
+  skippedCellCount: 1_000_000,
 } as const;

@@ -1,6 +1,7 @@
 import type {FieldError} from '../common/errors';
 import type {ImportField} from './fields';
 import {unescapeFormula} from './formulas';
+import {IMPORT_LIMITS} from './limits';
 import type {RowError, SkippedRows} from './schemas';
 import type {SheetRow} from './sheets';
 import type {ImportTable} from './table';
@@ -35,19 +36,31 @@ export function checkRowStructure(
   return error && createRowError(row, null, error);
 }
 
-/** Returns the original cells of the rows in rowErrors, in the same order. */
+/**
+ * Returns the original cells of the rows in rowErrors, in the same order.
+ * Beyond IMPORT_LIMITS.skippedCellCount, it omits the columns that the import ignores.
+ */
 export function collectSkippedRows(
-  table: ImportTable<ImportField>,
+  {headers, rows, columnIndexes, identifyingIndexes}: ImportTable<ImportField>,
   rowErrors: RowError[],
 ): SkippedRows {
-  const cellsByRowNumber = new Map(
-    table.rows.map(row => [row.rowNumber, row.cells]),
+  const cellsByRowNumber = new Map(rows.map(row => [row.rowNumber, row.cells]));
+  const mappedIndexes = new Set(columnIndexes.values());
+  const isOversized =
+    rowErrors.length * headers.length > IMPORT_LIMITS.skippedCellCount;
+  const isOmittedByIndex = headers.map(
+    (_, index) => isOversized && !mappedIndexes.has(index),
   );
+  const selectCells = <Cell>(cells: Cell[]): Cell[] =>
+    cells.filter((_, index) => !isOmittedByIndex[index]);
+  const selectedIndexes = selectCells([...headers.keys()]);
   return {
-    headers: table.headers,
-    identifyingIndexes: table.identifyingIndexes,
+    headers: selectCells(headers),
+    identifyingIndexes: identifyingIndexes.map(index =>
+      selectedIndexes.indexOf(index),
+    ),
     rows: rowErrors.map(({rowNumber}) =>
-      (cellsByRowNumber.get(rowNumber) ?? []).map(unescapeFormula),
+      selectCells(cellsByRowNumber.get(rowNumber) ?? []).map(unescapeFormula),
     ),
   };
 }

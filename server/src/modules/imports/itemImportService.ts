@@ -1,10 +1,10 @@
 import {
   collectSkippedRows,
   convertToIsbn13,
+  createItemPlanner,
   IMPORT_LIMITS,
   listRowIds,
   listUntitledIsbns,
-  planItemImport,
   type ItemImportOptions,
   type ItemImportPlan,
   type ItemImportPreview,
@@ -26,6 +26,7 @@ import {
   type ImportTarget,
 } from './planService';
 import {selectListedKeys} from './queries';
+import {iterateInTimeSlices} from './timeSlices';
 
 /** Returns those of creates that match an item in the group's list by ISBN-13 or normalised name. */
 async function findDuplicates(
@@ -110,11 +111,14 @@ export async function importItems(
 ): Promise<ItemImportResult> {
   const group = await loadImportGroup(context, target);
   const ownedItems = await loadOwnedItems(context, target, listRowIds(table));
-  const plan = planItemImport(table, {
+  const {plan, addRow} = createItemPlanner(table, {
     currency: group.currency,
     itemsById: new Map(ownedItems.map(item => [item.id, item])),
     booksByIsbn: await findBooks(context, listUntitledIsbns(table)),
   });
+  for await (const row of iterateInTimeSlices(table.rows)) {
+    addRow(row);
+  }
   const duplicates =
     target.dryRun || skipDuplicates
       ? await findDuplicates(context, group.id, plan.creates)

@@ -5,6 +5,7 @@ import {getGroupRow, lockGroup} from '../groups/groupRowService';
 import type {GroupRow} from '../groups/tables';
 import {createItems, updateItems} from '../items/batchService';
 import type {ItemRow} from '../items/tables';
+import {extendStatementTimeout} from './queries';
 
 export interface ImportTarget {
   groupId: string;
@@ -64,6 +65,7 @@ export async function applyPlan(
     }
   }
 
+  await extendStatementTimeout(context.db);
   if (updates.length > 0) {
     await updateItems(
       context,

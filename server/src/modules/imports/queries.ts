@@ -121,3 +121,8 @@ export async function selectListedKeys(
     );
   return new Set(rows.map(({key}) => key));
 }
+
+/** Applies to the rest of the transaction. Indexing one batch of the longest descriptions can exceed the pool's timeout. */
+export async function extendStatementTimeout(db: Database): Promise<void> {
+  await db.execute(sql`set local statement_timeout = '60s'`);
+}

@@ -7,6 +7,9 @@ export const MAX_CELL_COUNT =
 export const MAX_READ_ROW_COUNT =
   IMPORT_LIMITS.headerSearchRowCount + IMPORT_LIMITS.itemRowCount + 1;
 
+const MAX_INTERNED_LENGTH = 12;
+const MAX_INTERNED_COUNT = 100_000;
+
 export function createSheetSizeError(): DomainError {
   const {columnCount, lastRowNumber} = IMPORT_LIMITS;
   return new DomainError(
@@ -16,24 +19,42 @@ export function createSheetSizeError(): DomainError {
   );
 }
 
-/** Returns null for a row without values. */
-export function createSheetRow(
+/** Returns a function that gives equal short texts one string. A sheet of millions of cells repeats most of them. */
+function createStringInterner(): (text: string) => string {
+  const strings = new Map<string, string>();
+  return text => {
+    if (text.length > MAX_INTERNED_LENGTH) {
+      return text;
+    }
+    const internedText = strings.get(text);
+    if (internedText === undefined && strings.size < MAX_INTERNED_COUNT) {
+      strings.set(text, text);
+    }
+    return internedText ?? text;
+  };
+}
+
+/** Returns a function that trims values in place and makes them a row, or null if all are blank. */
+export function createSheetRowFactory(): (
   rowNumber: number,
   values: string[],
-): SheetRow | null {
-  const lastIndex = values.findLastIndex(value => value.trim() !== '');
-  if (
-    lastIndex >= IMPORT_LIMITS.columnCount ||
-    rowNumber > IMPORT_LIMITS.lastRowNumber
-  ) {
-    throw createSheetSizeError();
-  }
-  return lastIndex === -1
-    ? null
-    : {
-        rowNumber,
-        cells: values
-          .slice(0, IMPORT_LIMITS.columnCount)
-          .map(value => value.trim()),
-      };
+) => SheetRow | null {
+  const internString = createStringInterner();
+  return (rowNumber, values) => {
+    const lastIndex = values.findLastIndex(value => value.trim() !== '');
+    if (
+      lastIndex >= IMPORT_LIMITS.columnCount ||
+      rowNumber > IMPORT_LIMITS.lastRowNumber
+    ) {
+      throw createSheetSizeError();
+    }
+    if (lastIndex === -1) {
+      return null;
+    }
+    values.length = Math.min(values.length, IMPORT_LIMITS.columnCount);
+    values.forEach((value, index) => {
+      values[index] = internString(value.trim());
+    });
+    return {rowNumber, cells: values};
+  };
 }

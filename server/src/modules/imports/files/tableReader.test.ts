@@ -36,6 +36,11 @@ describe('CSV files', () => {
       'name;price\nTripod;12,50',
       [[2, 'Tripod', '12,50']],
     ],
+    [
+      'two byte order marks before a quoted header',
+      '\ufeff\ufeff"name"\nA',
+      [[2, 'A']],
+    ],
     ['tabs', 'name\tstock\nTripod, tall\t2', [[2, 'Tripod, tall', '2']]],
     [
       'an unpadded title that contains commas',

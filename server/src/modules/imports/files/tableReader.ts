@@ -34,7 +34,7 @@ async function readSheets(
             'The file is a legacy .xls workbook; save it as .xlsx or CSV',
           );
     default:
-      return [{name: null, rows: readCsvRows(bytes, format, encoding)}];
+      return [{name: null, rows: await readCsvRows(bytes, format, encoding)}];
   }
 }
 

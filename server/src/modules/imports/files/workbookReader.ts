@@ -5,7 +5,11 @@ import {
   type Sheet,
   type SheetRow,
 } from '@lendcrate/domain';
-import {createSheetRow, MAX_CELL_COUNT, MAX_READ_ROW_COUNT} from './sheetRows';
+import {
+  createSheetRowFactory,
+  MAX_CELL_COUNT,
+  MAX_READ_ROW_COUNT,
+} from './sheetRows';
 import {
   createUnreadableWorkbookError,
   createWorkbookSizeError,
@@ -93,6 +97,7 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   const inspection = await inspectZip(bytes);
   const workerResult = workerQueue.then(() => runWorker(bytes, inspection));
   workerQueue = Promise.allSettled([workerResult]).then(() => undefined);
+  const createSheetRow = createSheetRowFactory();
   return (await workerResult).map(({name, rows}) => ({
     name,
     rows: rows.flatMap(({rowNumber, values, mergedRanges}) => {
