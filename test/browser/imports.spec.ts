@@ -112,8 +112,8 @@ test('changes the sheet and maps unrecognised columns', async ({
 
   await chooseFile(page, 'old.xls', Buffer.from('d0cf11e0a1b11ae1', 'hex'));
   await expect(page.getByRole('alert')).toContainText('old Excel file');
-  await chooseFile(
-    page,
+  await uploadFile(
+    page.getByRole('button', {name: 'Choose another'}),
     'inventory.xlsx',
     buildWorkbook({
       Film: [
@@ -143,6 +143,64 @@ test('changes the sheet and maps unrecognised columns', async ({
   await page.getByRole('button', {name: 'Import 1 item'}).click();
   await expect(page.getByText('1 item created')).toBeVisible();
   expect(await group.listItems()).toMatchObject([{name: 'Mikrofon', stock: 4}]);
+});
+
+test('lists the headings and totals that it leaves out, and skips name-only rows on request', async ({
+  page,
+  server,
+}) => {
+  const group = await createImportGroup(server);
+  await openAs(page, group.admin, `groups/${group.id}/import`);
+  const rows = [
+    ['Name', 'Qty'],
+    ['Cameras'],
+    ['Tripod', 2],
+    ['Audio'],
+    ['Mixer', 1],
+    ['Total', 3],
+  ];
+
+  await chooseFile(
+    page,
+    'inventory.xlsx',
+    buildWorkbook({Items: {rows, mergedRanges: ['A2:B2']}}),
+  );
+  await expect(
+    page.getByText(
+      'Left out as headings or totals: Cameras (row 2), Total (row 6)',
+    ),
+  ).toBeVisible();
+  await expect(page.getByText('Audio (row 4)')).toBeVisible();
+  await expectNoAxeViolations(page);
+  await page.getByRole('switch', {name: 'Skip rows with only a name'}).click();
+  await page.getByRole('button', {name: 'Import 2 items'}).click();
+  await expect(page.getByText('2 items created')).toBeVisible();
+  expect(await group.listItems()).toMatchObject([
+    {name: 'Mixer'},
+    {name: 'Tripod'},
+  ]);
+});
+
+test('asks whether the first row of a one-column list is a name', async ({
+  page,
+  server,
+}) => {
+  const group = await server.createGroup();
+  await openAs(page, group.admin, `groups/${group.id}/import-cards`);
+
+  for (const [firstRow, answer, expectedCount] of [
+    ['Class 4B', 'A heading', 2],
+    ['Ada', 'A name', 3],
+  ]) {
+    await chooseFile(page, 'class.csv', `${firstRow}\nGrace\nAlan`);
+    await page
+      .getByRole('group', {name: `Is “${firstRow}” a name or a heading?`})
+      .getByRole('button', {name: answer})
+      .click();
+    await expect(
+      page.getByRole('button', {name: `Issue ${expectedCount} cards`}),
+    ).toBeEnabled();
+  }
 });
 
 test('re-imports an edited export after its conflicts are confirmed', async ({

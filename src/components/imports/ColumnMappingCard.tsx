@@ -1,3 +1,4 @@
+import {normalizeHeader} from '@lendcrate/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -13,6 +14,12 @@ import {
 
 interface ColumnMappingCardProps extends ColumnMappingProps {
   initiallyExpanded: boolean;
+}
+
+function formatMapping(header: string, fieldLabel: string): string {
+  return normalizeHeader(header) === normalizeHeader(fieldLabel)
+    ? fieldLabel
+    : `${header} → ${fieldLabel}`;
 }
 
 export function ColumnMappingCard({
@@ -48,7 +55,10 @@ export function ColumnMappingCard({
                   <View key={header} style={layoutStyles.shrink}>
                     <StatusBadge
                       tone="primary"
-                      title={`${header} → ${t(`imports.fields.${field}`)}`}
+                      title={formatMapping(
+                        header,
+                        t(`imports.fields.${field}`),
+                      )}
                     />
                   </View>
                 ),
@@ -57,7 +67,7 @@ export function ColumnMappingCard({
           {ignoredHeaders.length > 0 && (
             <Text color="secondaryText">
               {t('imports.columns.ignored', {
-                headers: ignoredHeaders.join(', '),
+                headers: ignoredHeaders.join(t('imports.listSeparator')),
               })}
             </Text>
           )}

@@ -1,6 +1,8 @@
+import type {Locale} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useAppearance} from '../../context/AppearanceContext';
 import {layoutStyles} from '../../theme';
 import {Card} from '../common/Card';
 import {Chip} from '../common/Chip';
@@ -21,6 +23,12 @@ const ENCODINGS = [
   'utf-16le',
 ] as const;
 
+/** The encoding in which a spreadsheet program saves CSV files in that language. */
+const DEFAULT_ENCODINGS: Record<Locale, (typeof ENCODINGS)[number]> = {
+  en: 'windows-1252',
+  ja: 'shift_jis',
+};
+
 interface EncodingChoiceProps {
   value: string | undefined;
   onChange: (encoding: string) => void;
@@ -34,7 +42,9 @@ export function EncodingChoice({
   isRequired,
 }: EncodingChoiceProps): ReactElement {
   const {t} = useTranslation();
-  const options = ENCODINGS.map(encoding => ({
+  const {locale} = useAppearance();
+  const encodings = [...new Set([DEFAULT_ENCODINGS[locale], ...ENCODINGS])];
+  const options = encodings.map(encoding => ({
     value: encoding,
     label: t(`imports.encoding.names.${encoding}`),
   }));

@@ -10,17 +10,22 @@ interface FileErrorProps {
   onRetry: () => void;
 }
 
-/** Offers a retry only if the same file could then be accepted. */
+/** Whether the same file could be accepted later. */
+export function canRetryFile(error: unknown): boolean {
+  return isRetryableError(error) || hasErrorCode(error, 'rate_limited');
+}
+
 export function FileError({error, onRetry}: FileErrorProps): ReactElement {
   const {t} = useTranslation();
-  const canRetry =
-    isRetryableError(error) || hasErrorCode(error, 'rate_limited');
   return hasErrorCode(error, 'payload_too_large') ? (
     <Callout
       tone="error"
       message={t('imports.fileTooLarge', {megabytes: IMPORT_FILE_MEGABYTES})}
     />
   ) : (
-    <InlineError error={error} onRetry={canRetry ? onRetry : undefined} />
+    <InlineError
+      error={error}
+      onRetry={canRetryFile(error) ? onRetry : undefined}
+    />
   );
 }

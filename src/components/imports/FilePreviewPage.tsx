@@ -4,20 +4,22 @@ import {useTranslation} from 'react-i18next';
 import type {FileImport} from '../../hooks/useFileImport';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {hasErrorCode} from '../../utils/ApiError';
-import {BorderedRow} from '../common/BorderedRow';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
 import {InlineError} from '../common/InlineError';
 import {PageContainer} from '../common/PageContainer';
-import {SelectField} from '../common/SelectField';
 import {ColumnMappingCard} from './ColumnMappingCard';
 import {EncodingChoice} from './EncodingChoice';
-import {FileError} from './FileError';
+import {canRetryFile, FileError} from './FileError';
+import {FirstRowQuestion} from './FirstRowQuestion';
+import {HeadingRowNotices} from './HeadingRowNotices';
 import {ImportProgress} from './ImportProgress';
+import {SelectedFileRow} from './SelectedFileRow';
 
 interface FilePreviewPageProps<Result> {
   fileImport: FileImport<Result>;
   fields: readonly ImportField[];
+  nameField: ImportField;
   /** Counts and warnings, shown above the column mapping. */
   summary: ReactNode;
   /** Row lists, shown below the column mapping. */
@@ -28,16 +30,9 @@ interface FilePreviewPageProps<Result> {
 }
 
 export function FilePreviewPage<Result>({
-  fileImport: {
-    selection,
-    picking,
-    preview,
-    layout,
-    confirmation,
-    changeOptions,
-    clearSelection,
-  },
+  fileImport,
   fields,
+  nameField,
   summary,
   children,
   confirmTitle,
@@ -45,14 +40,32 @@ export function FilePreviewPage<Result>({
 }: FilePreviewPageProps<Result>): ReactElement {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const {encoding, columnMapping, sheetName} = selection?.options ?? {};
+  const {
+    selection,
+    picking,
+    preview,
+    layout,
+    confirmation,
+    changeOptions,
+    clearSelection,
+  } = fileImport;
+  const {encoding, columnMapping} = selection?.options ?? {};
   const needsEncoding = hasErrorCode(preview.error, 'invalid_encoding');
   const needsMapping = hasErrorCode(preview.error, 'missing_name_column');
+  const unknownHeader =
+    needsMapping && !columnMapping && layout?.columns.length === 1
+      ? layout.columns[0]?.header
+      : undefined;
+  const needsAnotherFile =
+    preview.isError &&
+    !needsEncoding &&
+    !needsMapping &&
+    !canRetryFile(preview.error);
 
   if (confirmation.isPending) {
     return (
       <PageContainer centered>
-        <ImportProgress message={t('imports.importing')} />
+        <ImportProgress message={t('imports.importingFile')} />
       </PageContainer>
     );
   }
@@ -66,50 +79,38 @@ export function FilePreviewPage<Result>({
           title={t('common.cancel')}
           onPress={clearSelection}
         />
-        <Button
-          title={confirmTitle ?? t('imports.confirm')}
-          disabled={!isOnline || confirmTitle === null}
-          loading={preview.isFetching}
-          onPress={onConfirm}
-        />
+        {needsAnotherFile ? (
+          <Button
+            title={t('imports.chooseAnother')}
+            disabled={!isOnline}
+            onPress={picking.mutate}
+          />
+        ) : (
+          <Button
+            title={confirmTitle ?? t('imports.confirm')}
+            disabled={!isOnline || confirmTitle === null}
+            loading={preview.isFetching}
+            onPress={onConfirm}
+          />
+        )}
       </ButtonRow>
     </>
   );
 
   return (
     <PageContainer key={selection?.id} footer={footer}>
-      <BorderedRow
-        icon="description"
-        title={selection?.file.name ?? ''}
-        trailing={
-          <Button
-            variant="text"
-            compact
-            title={t('imports.changeFile')}
-            onPress={picking.mutate}
-          />
-        }>
-        {layout && layout.sheetNames.length > 1 && (
-          <SelectField
-            label={t('imports.sheet')}
-            options={layout.sheetNames.map(name => ({
-              value: name,
-              label: name,
-            }))}
-            value={sheetName ?? layout.sheetName ?? undefined}
-            onChange={name =>
-              changeOptions({
-                sheetName: name,
-                hasHeader: undefined,
-                columnMapping: undefined,
-              })
-            }
-          />
-        )}
-      </BorderedRow>
+      <SelectedFileRow fileImport={fileImport} />
       <InlineError error={picking.error} />
       {preview.isPending && <ImportProgress message={t('imports.reading')} />}
-      <FileError error={preview.error} onRetry={preview.refetch} />
+      {unknownHeader ? (
+        <FirstRowQuestion
+          header={unknownHeader}
+          nameField={nameField}
+          onAnswer={changeOptions}
+        />
+      ) : (
+        <FileError error={preview.error} onRetry={preview.refetch} />
+      )}
       {(needsEncoding || encoding !== undefined) && (
         <EncodingChoice
           isRequired={needsEncoding}
@@ -120,7 +121,14 @@ export function FilePreviewPage<Result>({
         />
       )}
       {summary}
-      {layout && (
+      {preview.data && layout && (
+        <HeadingRowNotices
+          layout={layout}
+          skipNameOnlyRows={selection?.options.skipNameOnlyRows ?? false}
+          onChange={skipNameOnlyRows => changeOptions({skipNameOnlyRows})}
+        />
+      )}
+      {layout && !unknownHeader && (
         <ColumnMappingCard
           key={layout.sheetName}
           layout={layout}

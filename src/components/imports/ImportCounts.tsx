@@ -30,7 +30,11 @@ export function ImportCounts({
               value: formatNumber(count),
             })}
             style={layoutStyles.fill}>
-            <Text variant="heading" color={color} bold centered>
+            <Text
+              variant="heading"
+              color={count > 0 ? color : 'secondaryText'}
+              bold
+              centered>
               {formatNumber(count)}
             </Text>
             <Text variant="caption" centered>

@@ -19,11 +19,15 @@ export function ImportOutcome({
   onContinue,
 }: ImportOutcomeProps): ReactElement {
   const {t} = useTranslation();
+  const untitledCount = result.rowErrors.filter(
+    ({code}) => code === 'title_not_found',
+  ).length;
   const counts = [
     ['created', result.createdCount],
     ['updated', result.updatedCount],
     ['duplicates', result.skippedDuplicateCount],
-    ['errors', result.rowErrors.length],
+    ['untitled', untitledCount],
+    ['errors', result.rowErrors.length - untitledCount],
   ] as const;
   return (
     <EmptyState

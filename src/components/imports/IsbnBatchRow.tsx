@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {layoutStyles} from '../../theme';
 import {BorderedRow} from '../common/BorderedRow';
 import {IconButton} from '../common/IconButton';
+import {StatusBadge} from '../common/StatusBadge';
 import {Stepper} from '../common/Stepper';
 import {TextField} from '../common/TextField';
 
@@ -49,13 +50,14 @@ export function IsbnBatchRow({
             onChangeText={name => onChange({name})}
           />
         )}
+        {match?.currentStock ? (
+          <StatusBadge
+            tone="warning"
+            title={t('imports.isbns.ownedCopies', {count: match.currentStock})}
+          />
+        ) : null}
         <Stepper
           label={t('imports.isbns.copies')}
-          hint={
-            match?.currentStock
-              ? t('imports.isbns.ownedCopies', {count: match.currentStock})
-              : undefined
-          }
           min={1}
           max={ITEM_LIMITS.stock}
           value={entry.copyCount}

@@ -5,15 +5,19 @@ export const imports = {
     CardImport: 'Issue cards from a file',
   },
   chooseFile: 'Choose a file',
+  chooseAnother: 'Choose another',
+  change: 'Change',
   changeFile: 'Change file',
   downloadTemplate: 'Download a template',
   sheet: 'Sheet',
   reading: 'Reading your file…',
   importing: 'Importing…',
+  importingFile: 'Importing… A large file can take a minute.',
   confirm: 'Import',
   withErrors: 'With errors',
   rowNumber: 'Row {{rowNumber}}',
   moreRows: 'and {{count, number}} more',
+  listSeparator: ', ',
   fileTooLarge:
     'This file is larger than {{megabytes}} MB. Split it, or remove its pictures.',
   fields: {
@@ -52,6 +56,21 @@ export const imports = {
     headerHint: 'Row {{rowNumber}} is read as the headings.',
     noHeaderHint: 'Every row is imported.',
   },
+  firstRow: {
+    question: 'Is “{{header}}” a name or a heading?',
+    hint: 'It is the first row of your list. A heading isn’t imported.',
+    name: 'A name',
+    header: 'A heading',
+  },
+  headings: {
+    row: '{{name}} (row {{rowNumber}})',
+    ignored: 'Left out as headings or totals: {{rows}}',
+    nameOnly_one:
+      '{{count, number}} row has only a name, so it may be a section heading.',
+    nameOnly_other:
+      '{{count, number}} rows have only a name, so they may be section headings.',
+    skip: 'Skip rows with only a name',
+  },
   encoding: {
     label: 'Text encoding',
     hint: 'If any names below look wrong, choose another.',
@@ -85,6 +104,8 @@ export const imports = {
     updated_one: '{{count, number}} item updated',
     updated_other: '{{count, number}} items updated',
     duplicates: '{{count, number}} skipped as already listed',
+    untitled_one: '{{count, number}} book still needs a title',
+    untitled_other: '{{count, number}} books still need a title',
     errors_one: '{{count, number}} row skipped with an error',
     errors_other: '{{count, number}} rows skipped with errors',
     viewItems: 'View items',
@@ -179,6 +200,11 @@ export const imports = {
       'This group has room for {{count, number}} more member or card.',
     capacity_other:
       'This group has room for {{count, number}} more members or cards.',
+    full: 'Member limit reached. Remove a member or revoke a card to make room.',
+    excess_one:
+      'There’s no room for {{count, number}} of these names. Remove a member or revoke a card to make room.',
+    excess_other:
+      'There’s no room for {{count, number}} of these names. Remove members or revoke cards to make room.',
     toIssue: 'To issue',
     remaining: 'Room left',
     createsTitle: 'New cards',

@@ -7,15 +7,19 @@ export const imports: typeof en = {
     CardImport: 'ファイルからカードを発行',
   },
   chooseFile: 'ファイルを選ぶ',
+  chooseAnother: '選び直す',
+  change: '変更',
   changeFile: 'ファイルを変更',
   downloadTemplate: 'テンプレートをダウンロード',
   sheet: 'シート',
   reading: 'ファイルを読み込んでいます…',
   importing: 'インポートしています…',
+  importingFile: 'インポートしています…大きなファイルは1分ほどかかります。',
   confirm: 'インポート',
   withErrors: 'エラー',
   rowNumber: '{{rowNumber}}行目',
   moreRows: 'ほか{{count, number}}件',
+  listSeparator: '、',
   fileTooLarge:
     'ファイルが{{megabytes}}MBを超えています。分割するか、画像を取り除いてください。',
   fields: {
@@ -54,6 +58,21 @@ export const imports: typeof en = {
     headerHint: '{{rowNumber}}行目を見出しとして読み込みます。',
     noHeaderHint: 'すべての行を取り込みます。',
   },
+  firstRow: {
+    question: '「{{header}}」は名前ですか、見出しですか？',
+    hint: 'リストの最初の行です。見出しは取り込みません。',
+    name: '名前',
+    header: '見出し',
+  },
+  headings: {
+    row: '{{name}}（{{rowNumber}}行目）',
+    ignored: '小見出しや合計の行は取り込みません：{{rows}}',
+    nameOnly_one:
+      '名前だけの行が{{count, number}}行あります。小見出しかもしれません。',
+    nameOnly_other:
+      '名前だけの行が{{count, number}}行あります。小見出しかもしれません。',
+    skip: '名前だけの行をスキップ',
+  },
   encoding: {
     label: '文字コード',
     hint: '下の名前が文字化けしている場合は、別のものを選んでください。',
@@ -87,6 +106,8 @@ export const imports: typeof en = {
     updated_one: '{{count, number}}件を更新しました',
     updated_other: '{{count, number}}件を更新しました',
     duplicates: '登録済みの{{count, number}}件をスキップしました',
+    untitled_one: '{{count, number}}点は書名の入力が必要です',
+    untitled_other: '{{count, number}}点は書名の入力が必要です',
     errors_one: 'エラーの{{count, number}}行をスキップしました',
     errors_other: 'エラーの{{count, number}}行をスキップしました',
     viewItems: 'アイテムを見る',
@@ -181,6 +202,11 @@ export const imports: typeof en = {
     capacity_one: 'メンバーとカードは、あと{{count, number}}人分追加できます。',
     capacity_other:
       'メンバーとカードは、あと{{count, number}}人分追加できます。',
+    full: 'メンバー数の上限に達しました。メンバーを削除するかカードを無効にすると、空きができます。',
+    excess_one:
+      '{{count, number}}人分の空きが足りません。メンバーを削除するかカードを無効にすると、空きができます。',
+    excess_other:
+      '{{count, number}}人分の空きが足りません。メンバーを削除するかカードを無効にすると、空きができます。',
     toIssue: '発行',
     remaining: '発行後の空き',
     createsTitle: '新しいカード',

@@ -5,9 +5,10 @@ import {Button} from '../../components/common/Button';
 import {Callout} from '../../components/common/Callout';
 import {EmptyState} from '../../components/common/EmptyState';
 import {PageContainer} from '../../components/common/PageContainer';
+import {CardImportSummary} from '../../components/imports/CardImportSummary';
 import {ChooseFileCard} from '../../components/imports/ChooseFileCard';
 import {FilePreviewPage} from '../../components/imports/FilePreviewPage';
-import {ImportCounts} from '../../components/imports/ImportCounts';
+import {FileResultPage} from '../../components/imports/FileResultPage';
 import {PreviewRow} from '../../components/imports/PreviewRow';
 import {RowListCard} from '../../components/imports/RowListCard';
 import {SkippedRowsCard} from '../../components/imports/SkippedRowsCard';
@@ -24,7 +25,7 @@ export default function CardImportScreen({
   const group = useGroup(groupId);
   const fileImport = useCardImport(groupId);
   const {selection, preview, confirmation} = fileImport;
-  const freeCount = group
+  const freeMembershipCount = group
     ? Math.max(0, group.memberLimit - group.memberCount)
     : 0;
   const createdCount = preview.data?.createdCount ?? 0;
@@ -33,7 +34,7 @@ export default function CardImportScreen({
     const membershipIds = confirmation.data.cards.map(({id}) => id);
     const hasCards = membershipIds.length > 0;
     return (
-      <PageContainer>
+      <FileResultPage result={confirmation.data}>
         <EmptyState
           icon="badge"
           tone={hasCards ? 'success' : 'warning'}
@@ -54,8 +55,7 @@ export default function CardImportScreen({
             onPress={fileImport.clearSelection}
           />
         </EmptyState>
-        <SkippedRowsCard result={confirmation.data} />
-      </PageContainer>
+      </FileResultPage>
     );
   }
 
@@ -64,26 +64,12 @@ export default function CardImportScreen({
       <FilePreviewPage
         fileImport={fileImport}
         fields={CARD_IMPORT_FIELDS}
+        nameField="cardLabel"
         summary={
           preview.data && (
-            <ImportCounts
-              counts={[
-                {
-                  label: t('imports.cards.toIssue'),
-                  count: createdCount,
-                  color: 'success',
-                },
-                {
-                  label: t('imports.cards.remaining'),
-                  count: Math.max(0, freeCount - createdCount),
-                  color: 'primary',
-                },
-                {
-                  label: t('imports.withErrors'),
-                  count: preview.data.rowErrors.length,
-                  color: 'error',
-                },
-              ]}
+            <CardImportSummary
+              result={preview.data}
+              freeMembershipCount={freeMembershipCount}
             />
           )
         }
@@ -116,11 +102,11 @@ export default function CardImportScreen({
       />
       {group && (
         <Callout
-          tone={freeCount > 0 ? 'primary' : 'warning'}
+          tone={freeMembershipCount > 0 ? 'primary' : 'warning'}
           message={
-            freeCount > 0
-              ? t('imports.cards.capacity', {count: freeCount})
-              : t('imports.fieldErrors.member_limit_reached')
+            freeMembershipCount > 0
+              ? t('imports.cards.capacity', {count: freeMembershipCount})
+              : t('imports.cards.full')
           }
         />
       )}

@@ -11,10 +11,10 @@ import {SettingsRow} from '../../components/common/SettingsRow';
 import {ChooseFileCard} from '../../components/imports/ChooseFileCard';
 import {ExportCard} from '../../components/imports/ExportCard';
 import {FilePreviewPage} from '../../components/imports/FilePreviewPage';
+import {FileResultPage} from '../../components/imports/FileResultPage';
 import {ImportOutcome} from '../../components/imports/ImportOutcome';
 import {ItemImportRows} from '../../components/imports/ItemImportRows';
 import {ItemImportSummary} from '../../components/imports/ItemImportSummary';
-import {SkippedRowsCard} from '../../components/imports/SkippedRowsCard';
 import {useConflictConfirmation} from '../../components/loans/useConflictConfirmation';
 import {useGroup} from '../../hooks/useGroups';
 import {useItemImport} from '../../hooks/useImports';
@@ -50,15 +50,14 @@ export default function ImportExportScreen({
 
   if (confirmation.data) {
     return (
-      <PageContainer>
+      <FileResultPage result={confirmation.data}>
         <ImportOutcome
           groupId={groupId}
           result={confirmation.data}
           continueTitle={t('imports.outcome.importAnother')}
           onContinue={fileImport.clearSelection}
         />
-        <SkippedRowsCard result={confirmation.data} />
-      </PageContainer>
+      </FileResultPage>
     );
   }
 
@@ -67,6 +66,7 @@ export default function ImportExportScreen({
       <FilePreviewPage
         fileImport={fileImport}
         fields={ITEM_IMPORT_FIELDS}
+        nameField="name"
         summary={<ItemImportSummary fileImport={fileImport} />}
         confirmTitle={
           changeCount > 0

@@ -52,6 +52,9 @@ test('an office in Tokyo imports a Shift_JIS file, shares a projector, edits in 
       '備品台帳.csv',
       readSample('office_shift_jis.csv'),
     );
+    await expect(
+      page.getByRole('group', {name: '文字コード'}).getByRole('button').first(),
+    ).toHaveText('日本語（Shift_JIS）');
     await pressButtons(
       page,
       '日本語（Shift_JIS）',

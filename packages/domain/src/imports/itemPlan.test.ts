@@ -62,6 +62,10 @@ describe('column mapping', () => {
     ['品　名（必須）|数量（個）', ['name', 'stock']],
     ['Item|Qty (on loan)|Qty (pcs)', ['name', null, 'stock']],
     ['title|creators|ean_isbn13', ['name', 'author', 'isbn']],
+    [
+      '名前|最長貸出日数|Fee per day|Lend to non-members',
+      ['name', 'maxDays', 'price', 'allowNonMembers'],
+    ],
     ['Title|Name', [null, 'name']],
     ['Title|Item name', ['name', null]],
     ['name|name', ['name', null]],

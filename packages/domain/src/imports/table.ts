@@ -49,6 +49,20 @@ function mapUnrelatedColumns<Field extends ImportField>(
   return Object.fromEntries(unrelatedHeaders.map(header => [header, null]));
 }
 
+/** Without a header, a list of one column holds names. */
+function mapOnlyColumn<Field extends ImportField>(
+  headers: string[],
+  rows: SheetRow[],
+  {identifyingFields: [nameField]}: TableFormat<Field>,
+): ColumnMapping<Field> {
+  const [header, ...otherHeaders] = headers.filter((_, columnIndex) =>
+    rows.some(({cells}) => cells[columnIndex]),
+  );
+  return header && nameField && otherHeaders.length === 0
+    ? {[header]: nameField}
+    : {};
+}
+
 function buildRowColumns<Field extends ImportField>(
   {
     identifyingFields: [nameField, ...keyFields],
@@ -95,7 +109,9 @@ export function readTable<Field extends ImportField>(
     countColumns(headerRow ? [headerRow] : body.rows),
   );
   const columnIndexes = mapColumns(headers, format, {
-    ...mapUnrelatedColumns(headers, body.rows, format),
+    ...(headerRow
+      ? mapUnrelatedColumns(headers, body.rows, format)
+      : mapOnlyColumn(headers, body.rows, format)),
     ...columnMapping,
   });
   const columns = buildRowColumns(

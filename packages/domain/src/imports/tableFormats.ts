@@ -43,7 +43,7 @@ export const ITEM_TABLE_FORMAT: TableFormat<ItemImportField> = {
   fieldsByHeader: indexSynonyms<ItemImportField>({
     // An inventory's "Asset ID" is not an item id, and its "Cost" is not a daily fee.
     id: '',
-    price: '',
+    price: 'fee per day, 1日あたりの料金',
     name: `title, item, item name, book title, book name, product, product name, equipment,
       equipment name, asset name, entry name, 品名, 名前, 名称, 品目, 品目名, 商品名, 製品名,
       備品名, 物品名, 機材名, 機器名, アイテム名, タイトル, 書名, 書籍名, 題名`,
@@ -55,7 +55,7 @@ export const ITEM_TABLE_FORMAT: TableFormat<ItemImportField> = {
       'authors, author(s), author name, primary author, creators, writer, 著者, 著者名, 作者, 作者名',
     publisher: 'publishers, publisher name, 出版社, 出版社名, 出版者, 発行元',
     maxDays: `maximum days, max loan days, loan days, maximum days of use, 最大日数,
-      貸出日数, 最大貸出日数, 最大利用日数`,
+      貸出日数, 最大貸出日数, 最大利用日数, 最長貸出日数`,
     stock: `quantity, qty, copies, number of copies, no of copies, count, units,
       stock quantity, total quantity, total qty, quantity on hand, qty on hand,
       数量, 在庫, 在庫数, 保有数, 所蔵数, 個数, 冊数, 台数`,
@@ -64,7 +64,7 @@ export const ITEM_TABLE_FORMAT: TableFormat<ItemImportField> = {
       'folder path, primary folder, category, フォルダ, フォルダー, カテゴリ, カテゴリー, 分類',
     graceBefore: 'grace days before, 前の予備日',
     graceAfter: 'grace days after, 後の予備日',
-    allowNonMembers: 'non-members, メンバー以外への貸出',
+    allowNonMembers: 'non-members, lend to non-members, メンバー以外への貸出',
     userReturn: 'self return, ユーザー返却',
   }),
   identifyingFields: ['name', 'isbn', 'id'],
@@ -83,8 +83,8 @@ export const ITEM_TABLE_FORMAT: TableFormat<ItemImportField> = {
 
 export const CARD_TABLE_FORMAT: TableFormat<CardImportField> = {
   fieldsByHeader: indexSynonyms<CardImportField>({
-    cardLabel: `label, name, names, full name, display name, card name, member, member name,
-      student, student name, pupil, pupil name, 名前, 氏名, カード名, ラベル, 生徒名, 会員名`,
+    cardLabel: `label, name, names, full name, display name, card name, name on card, member, member name,
+      student, student name, pupil, pupil name, 名前, 氏名, カード名, カードの名前, ラベル, 生徒名, 会員名`,
   }),
   identifyingFields: ['cardLabel'],
   maxRowCount: IMPORT_LIMITS.cardRowCount,
