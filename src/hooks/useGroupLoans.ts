@@ -1,4 +1,5 @@
 import type {
+  GroupLoanQuery,
   LendInput,
   LoanSummary,
   Reservation,
@@ -22,14 +23,17 @@ import {
   useReservationMutation,
 } from './useReservations';
 
+export type GroupLoanFilters = Pick<GroupLoanQuery, 'borrowerId' | 'itemId'>;
+
 export function useGroupLoans(
   groupId: string,
   view: ReservationView,
+  filters: GroupLoanFilters,
 ): PagedQuery<Reservation> {
   return usePagedQuery({
-    queryKey: [...reservationListsQueryKey, groupId, view],
+    queryKey: [...reservationListsQueryKey, groupId, view, filters],
     fetchPage: (cursor, signal) =>
-      fetchGroupLoans(groupId, {view, cursor}, signal),
+      fetchGroupLoans(groupId, {...filters, view, cursor}, signal),
     staleTime: 0,
     refetchInterval: view !== 'history' && LOAN_REFETCH_INTERVAL_MS,
   });

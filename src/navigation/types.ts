@@ -37,7 +37,12 @@ export type RootStackParamList = {
   Reservation: {reservationId: string};
   Extend: {reservationId: string};
   ReturnCondition: {reservationId: string};
-  GroupLoans: {groupId: string; tab?: string};
+  GroupLoans: {
+    groupId: string;
+    tab?: string;
+    borrowerId?: string;
+    itemId?: string;
+  };
   LendToMember: {groupId: string};
   ScanReturns: {groupId: string};
   Notices: {groupId: string};

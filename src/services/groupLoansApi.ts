@@ -1,16 +1,16 @@
 import type {
+  GroupLoanQuery,
   LendInput,
   LoanSummary,
   Page,
   Reservation,
-  ReservationListQuery,
   ScannedReturn,
 } from '@lendcrate/domain';
 import {apiClient} from './apiClient';
 
 export function fetchGroupLoans(
   groupId: string,
-  params: Partial<ReservationListQuery>,
+  params: Partial<GroupLoanQuery>,
   signal: AbortSignal,
 ): Promise<Page<Reservation>> {
   return apiClient.get(`/groups/${groupId}/loans`, {params, signal});

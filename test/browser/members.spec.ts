@@ -98,16 +98,16 @@ test('an admin removes a member, and can leave only after promoting another', as
   ).toBeVisible();
   expect((await removed.get('/groups')).body.data).toEqual([]);
 
+  await pressButton(page, 'Leave Film club');
   await pressButton(page, 'Leave group');
-  await pressButton(page, 'Leave');
   await expect(page.getByRole('alert')).toContainText('admin');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Make Ben an admin');
   await pressButton(page, 'Make admin');
   await expect(page.getByRole('group', {name: 'Ben'})).toContainText('Admin');
+  await pressButton(page, 'Leave Film club');
   await pressButton(page, 'Leave group');
-  await pressButton(page, 'Leave');
   await expect(page.getByText('Create or join a group')).toBeVisible();
   expect((await promoted.get('/groups')).body.data).toMatchObject([
     {role: 'admin', memberCount: 1},

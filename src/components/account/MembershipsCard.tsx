@@ -1,28 +1,17 @@
 import type {Group} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useGroups, useLeaveGroup} from '../../hooks/useGroups';
+import {useGroups} from '../../hooks/useGroups';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
-import {useConfirm} from '../common/ConfirmProvider';
 import {QueryState} from '../common/QueryState';
 import {SettingsRow} from '../common/SettingsRow';
+import {useLeaveConfirmation} from '../groups/useLeaveConfirmation';
 
 export function MembershipsCard(): ReactElement | null {
   const {t} = useTranslation();
-  const confirm = useConfirm();
   const groupsQuery = useGroups();
-  const leaveGroup = useLeaveGroup();
-
-  function handleLeave(group: Group): void {
-    void confirm({
-      title: t('account.leave.title', {name: group.name}),
-      message: t('account.leave.message'),
-      confirmLabel: t('account.leave.confirm'),
-      destructive: true,
-      onConfirm: () => leaveGroup.mutateAsync(group),
-    });
-  }
+  const confirmLeaving = useLeaveConfirmation();
 
   function renderGroup(group: Group): ReactElement {
     return (
@@ -38,7 +27,7 @@ export function MembershipsCard(): ReactElement | null {
             destructive
             title={t('account.leave.action')}
             label={t('account.leave.label', {name: group.name})}
-            onPress={() => handleLeave(group)}
+            onPress={() => confirmLeaving(group)}
           />
         }
       />

@@ -58,7 +58,7 @@ export function BorderedRow({
       role="group"
       aria-label={title}
       style={[styles.container, selected && styles.selected]}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrapping]}>
         {onPress ? (
           <Touchable onPress={onPress} style={styles.summary}>
             {summary}
@@ -84,8 +84,12 @@ const useStyles = createThemedStyles(colors => ({
   },
   selected: {borderColor: colors.primary, backgroundColor: colors.primaryTint},
   row: {flexDirection: 'row', alignItems: 'center'},
+  wrapping: {flexWrap: 'wrap', justifyContent: 'flex-end'},
   summary: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    // With less width than this, trailing moves to its own line.
+    flexBasis: 120,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

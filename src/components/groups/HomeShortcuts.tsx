@@ -6,6 +6,7 @@ import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {ChipStrip} from '../common/ChipStrip';
 import {Pill} from '../common/Pill';
 import {MyLoansPill} from '../loans/MyLoansPill';
+import {ManagePill} from './ManagePill';
 
 /** groupId is undefined in the group picker. */
 export function HomeShortcuts({groupId}: {groupId?: string}): ReactElement {
@@ -21,11 +22,7 @@ export function HomeShortcuts({groupId}: {groupId?: string}): ReactElement {
       />
       <MyLoansPill />
       {group && hasPermission(group.role, 'manageGroup') && (
-        <Pill
-          icon="tune"
-          title={t('groups.titles.Manage')}
-          onPress={() => navigation.navigate('Manage', {groupId: group.id})}
-        />
+        <ManagePill groupId={group.id} />
       )}
     </ChipStrip>
   );

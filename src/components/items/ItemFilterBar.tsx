@@ -7,10 +7,10 @@ import {useItemFilters} from '../../hooks/useItemFilters';
 import {layoutStyles, spacing, useIsWideLayout} from '../../theme';
 import {Chip} from '../common/Chip';
 import {ChipStrip} from '../common/ChipStrip';
+import {SelectChip} from '../common/SelectChip';
 import {buildFolderOptions} from './folders/folderOptions';
 import {HashtagFilter} from './HashtagFilter';
 import {ItemSearchField} from './ItemSearchField';
-import {SelectChip} from './SelectChip';
 
 export function ItemFilterBar({
   groupId,

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {createThemedStyles, spacing} from '../../theme';
 import {Button} from '../common/Button';
+import {IconButton} from '../common/IconButton';
 import {Touchable} from '../common/Touchable';
 import {LoanError} from './LoanError';
 import {LoanOverview} from './LoanOverview';
@@ -52,6 +53,13 @@ export function LoanRow({
           </Touchable>
           {rowActions.length > 0 && (
             <View style={styles.actions}>
+              {reservation.status === 'overdue' && (
+                <IconButton
+                  icon={messagesAction.icon}
+                  label={messagesAction.title}
+                  onPress={() => !isSwiped && messagesAction.onPress()}
+                />
+              )}
               {rowActions.map(action => (
                 <Button
                   key={action.name}

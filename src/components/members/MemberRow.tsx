@@ -1,16 +1,14 @@
 import type {Group, Member} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {useLeaveGroup} from '../../hooks/useGroups';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useChangeRole, useRemoveMember} from '../../hooks/useMembers';
 import {openHome} from '../../navigation/navigationRef';
-import {Avatar} from '../common/Avatar';
 import {BorderedRow} from '../common/BorderedRow';
 import {Button} from '../common/Button';
 import {useConfirm} from '../common/ConfirmProvider';
 import {IconButton} from '../common/IconButton';
+import {useLeaveConfirmation} from '../groups/useLeaveConfirmation';
 
 interface MemberRowProps {
   group: Group;
@@ -23,28 +21,30 @@ export function MemberRow({group, member}: MemberRowProps): ReactElement {
   const confirm = useConfirm();
   const roleChange = useChangeRole();
   const removal = useRemoveMember();
-  const leave = useLeaveGroup();
+  const confirmLeaving = useLeaveConfirmation();
   const {id: membershipId, displayName: name} = member;
   const isOwn = membershipId === group.membershipId;
   const role = t(`groups.roles.${member.role}`);
   const roleAction = member.role === 'admin' ? 'demote' : 'promote';
-  const removalAction = isOwn ? 'leave' : 'remove';
 
-  const actions = {
+  const requestsByAction = {
     promote: () => roleChange.mutateAsync({membershipId, role: 'admin'}),
     demote: () => roleChange.mutateAsync({membershipId, role: 'member'}),
     remove: () => removal.mutateAsync(membershipId),
-    leave: () => leave.mutateAsync(group),
   };
 
-  async function confirmAction(action: keyof typeof actions): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t(`cards.members.${action}.title`, {name}),
-      message: t(`cards.members.${action}.message`),
-      confirmLabel: t(`cards.members.${action}.confirm`),
-      destructive: action === removalAction,
-      onConfirm: actions[action],
-    });
+  async function confirmAction(
+    action: keyof typeof requestsByAction,
+  ): Promise<void> {
+    const isConfirmed = await (isOwn && action === 'remove'
+      ? confirmLeaving(group)
+      : confirm({
+          title: t(`cards.members.${action}.title`, {name}),
+          message: t(`cards.members.${action}.message`),
+          confirmLabel: t(`cards.members.${action}.confirm`),
+          destructive: action === 'remove',
+          onConfirm: requestsByAction[action],
+        }));
     if (isConfirmed && isOwn) {
       openHome();
     }
@@ -54,27 +54,29 @@ export function MemberRow({group, member}: MemberRowProps): ReactElement {
     <BorderedRow
       title={name}
       subtitle={isOwn ? t('cards.members.ownRole', {role}) : role}
-      leading={<Avatar name={name} />}
       trailing={
-        <IconButton
-          icon={isOwn ? 'logout' : 'delete'}
-          color="error"
-          label={t(`cards.members.${removalAction}.action`, {name})}
-          disabled={!isOnline}
-          onPress={() => confirmAction(removalAction)}
-        />
-      }>
-      <Button
-        variant="outlined"
-        compact
-        title={t(`cards.members.${roleAction}.confirm`)}
-        label={t(`cards.members.${roleAction}.action`, {name})}
-        disabled={!isOnline}
-        onPress={() => confirmAction(roleAction)}
-        style={styles.roleButton}
-      />
-    </BorderedRow>
+        <>
+          <Button
+            variant="text"
+            compact
+            title={t(`cards.members.${roleAction}.confirm`)}
+            label={t(`cards.members.${roleAction}.action`, {name})}
+            disabled={!isOnline}
+            onPress={() => confirmAction(roleAction)}
+          />
+          <IconButton
+            icon={isOwn ? 'logout' : 'delete'}
+            color="error"
+            label={
+              isOwn
+                ? t('account.leave.label', {name: group.name})
+                : t('cards.members.remove.action', {name})
+            }
+            disabled={!isOnline}
+            onPress={() => confirmAction('remove')}
+          />
+        </>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({roleButton: {alignSelf: 'flex-end'}});

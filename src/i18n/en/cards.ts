@@ -38,13 +38,6 @@ export const cards = {
         'Their reservations are cancelled, and the group’s open invitations stop working. Anything they still have stays in Group loans.',
       confirm: 'Remove',
     },
-    leave: {
-      action: 'Leave group',
-      title: 'Leave this group?',
-      message:
-        'Your reservations are cancelled, and you’ll need an invitation to come back.',
-      confirm: 'Leave',
-    },
   },
   card: {
     issue: 'Issue card',

@@ -42,6 +42,12 @@ export const groups = {
   },
   manage: {
     memberCount: '{{memberCount}} of {{memberLimit}} members',
+    pillWithCount: 'Manage, {{taskCount}} to check',
+    tasks: {
+      title: 'Needs your attention',
+      overdue: 'Overdue loans',
+      toConfirm: 'Returns to confirm',
+    },
     sections: {
       lending: 'Lending',
       people: 'People',

@@ -68,6 +68,7 @@ export const items = {
     like: 'Like',
     unlike: 'Unlike',
     printQr: 'Print QR',
+    loanHistory: 'Loan history',
     viewPhoto: 'View photo',
     maxDays: 'Longest loan',
     lendingUnit: 'Lending',

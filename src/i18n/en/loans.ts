@@ -237,6 +237,10 @@ export const loans = {
       upcoming: 'Upcoming',
       history: 'History',
     },
+    allBorrowers: 'Everyone',
+    clearItem: 'Show every item, not only {{itemName}}',
+    noMatchesTitle: 'No loans match',
+    noMatchesMessage: 'Try another tab, or clear the filters.',
     emptyTitles: {
       active: 'Everything is in',
       overdue: 'Nothing is late',

@@ -44,6 +44,12 @@ export const groups: typeof en = {
   },
   manage: {
     memberCount: 'メンバー {{memberCount}}／{{memberLimit}}人',
+    pillWithCount: '管理、要対応{{taskCount}}件',
+    tasks: {
+      title: '対応が必要です',
+      overdue: '延滞中の貸出',
+      toConfirm: '確認待ちの返却',
+    },
     sections: {
       lending: '貸出',
       people: 'メンバー',

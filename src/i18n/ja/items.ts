@@ -70,6 +70,7 @@ export const items: typeof en = {
     like: 'いいね',
     unlike: 'いいねを取り消す',
     printQr: 'QRを印刷',
+    loanHistory: '貸出履歴',
     viewPhoto: '写真を表示',
     maxDays: '最長貸出日数',
     lendingUnit: '貸出単位',

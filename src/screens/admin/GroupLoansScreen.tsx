@@ -7,6 +7,7 @@ import {EmptyState} from '../../components/common/EmptyState';
 import {PagedList} from '../../components/common/PagedList';
 import {Pill} from '../../components/common/Pill';
 import {Tabs} from '../../components/common/Tabs';
+import {GroupLoanFilterBar} from '../../components/loans/GroupLoanFilterBar';
 import {LoanRow} from '../../components/loans/LoanRow';
 import {OfflineNote} from '../../components/loans/OfflineNote';
 import {useGroupLoans, useGroupLoanSummary} from '../../hooks/useGroupLoans';
@@ -25,9 +26,11 @@ export default function GroupLoansScreen({
   navigation,
 }: ScreenProps<'GroupLoans'>): ReactElement {
   const {t} = useTranslation();
-  const {groupId} = route.params;
+  const {groupId, borrowerId, itemId} = route.params;
+  const filters = {borrowerId, itemId};
+  const isFiltered = Boolean(borrowerId || itemId);
   const view = VIEWS.find(name => name === route.params.tab) ?? VIEWS[0];
-  const query = useGroupLoans(groupId, view);
+  const query = useGroupLoans(groupId, view, filters);
   const summary = useGroupLoanSummary(groupId);
   const countsByView: Partial<Record<ReservationView, number>> = {
     overdue: summary.data?.overdueCount,
@@ -41,7 +44,7 @@ export default function GroupLoansScreen({
         options={VIEWS.map(name => ({
           value: name,
           label: t(`loans.group.tabs.${name}`),
-          count: countsByView[name],
+          count: isFiltered ? undefined : countsByView[name],
           urgent: name === 'overdue',
         }))}
         value={view}
@@ -65,6 +68,13 @@ export default function GroupLoansScreen({
                 onPress={() => navigation.navigate('ScanReturns', {groupId})}
               />
             </ChipStrip>
+            {(isFiltered || query.data?.length !== 0) && (
+              <GroupLoanFilterBar
+                groupId={groupId}
+                filters={filters}
+                onChange={navigation.setParams}
+              />
+            )}
             <OfflineNote />
           </>
         }
@@ -72,11 +82,28 @@ export default function GroupLoansScreen({
           <LoanRow reservation={reservation} showsBorrower />
         )}
         empty={
-          <EmptyState
-            icon="assignment-turned-in"
-            title={t(`loans.group.emptyTitles.${view}`)}
-            message={t(`loans.group.emptyMessages.${view}`)}
-          />
+          isFiltered ? (
+            <EmptyState
+              icon="search-off"
+              title={t('loans.group.noMatchesTitle')}
+              message={t('loans.group.noMatchesMessage')}
+              action={{
+                title: t('items.list.clearFilters'),
+                variant: 'outlined',
+                onPress: () =>
+                  navigation.setParams({
+                    borrowerId: undefined,
+                    itemId: undefined,
+                  }),
+              }}
+            />
+          ) : (
+            <EmptyState
+              icon="assignment-turned-in"
+              title={t(`loans.group.emptyTitles.${view}`)}
+              message={t(`loans.group.emptyMessages.${view}`)}
+            />
+          )
         }
       />
     </GestureHandlerRootView>

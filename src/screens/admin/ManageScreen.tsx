@@ -4,6 +4,7 @@ import {ProfileCard} from '../../components/app/ProfileCard';
 import {Card} from '../../components/common/Card';
 import {PageContainer} from '../../components/common/PageContainer';
 import {AdminLinkRow} from '../../components/groups/AdminLinkRow';
+import {AdminTasksCard} from '../../components/groups/AdminTasksCard';
 import {useGroup} from '../../hooks/useGroups';
 import type {ScreenProps} from '../../navigation/types';
 
@@ -43,6 +44,7 @@ export default function ManageScreen({
           })}
         />
       )}
+      <AdminTasksCard groupId={groupId} />
       {sections.map(section => (
         <Card
           key={section.name}

@@ -170,16 +170,15 @@ test('a film club imports its inventory, lends a camera kit and a paid van, and 
 
   await test.step('the admin messages the member about the overdue camera', async () => {
     await admin.reload();
-    await pressButtons(admin, 'Manage', 'Group loans');
-    await selectTab(admin, 'Overdue');
+    await pressButtons(admin, 'Manage, 3 to check', 'Overdue loans');
     await expect(getLoanRow(admin, 'Cinema camera')).toContainText(
       /Theo Brandt.*2 days late/,
     );
-    await pressButtons(admin, 'Cinema camera', 'Messages');
+    await getButton(getLoanRow(admin, 'Cinema camera'), 'Messages').click();
     await getTextbox(admin, 'Message').fill('We need the camera by Sunday.');
     await getButton(admin, 'Send').click();
     await expect(getTextbox(admin, 'Message')).toBeEmpty();
-    await closeScreens(admin, 2);
+    await closeScreens(admin, 1);
 
     await member.reload();
     await pressButtons(member, 'Notifications');

@@ -129,6 +129,12 @@ export const reservationListQuerySchema = pageQuerySchema.extend({
 });
 export type ReservationListQuery = z.output<typeof reservationListQuerySchema>;
 
+export const groupLoanQuerySchema = reservationListQuerySchema.extend({
+  /** A user id, or the membership id of a card. */
+  borrowerId: idSchema.optional(),
+});
+export type GroupLoanQuery = z.output<typeof groupLoanQuerySchema>;
+
 /** GET /items/:id/availability → AvailabilityCalendar. */
 export const availabilityQuerySchema = lendingAccessSchema
   .extend({startDate: dateSchema, endDate: dateSchema})

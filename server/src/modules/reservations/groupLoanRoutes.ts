@@ -1,9 +1,9 @@
 import {
   createPageSchema,
+  groupLoanQuerySchema,
   idParamsSchema,
   lendInputSchema,
   loanSummarySchema,
-  reservationListQuerySchema,
   reservationSchema,
   scannedReturnInputSchema,
   scannedReturnSchema,
@@ -21,7 +21,7 @@ export const groupLoanRoutes = [
     permission: 'manageLoans',
     params: idParamsSchema,
     getGroupId: ({params}) => params.id,
-    query: reservationListQuerySchema,
+    query: groupLoanQuerySchema,
     response: createPageSchema(reservationSchema),
     handle: ({context, caller, params, query}) =>
       listReservations(

@@ -9,6 +9,30 @@ import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();
 
+describe('GET /groups/:id/loans', () => {
+  it("filters by the borrowerId of a user or a card, without the borrower's loans in other groups", async () => {
+    const {group, admin, member, createLoan} = await createLendingFixture(
+      server,
+      {stock: 2},
+    );
+    const card = await group.addCard();
+    const memberLoan = await createLoan();
+    const cardLoan = await createLoan({}, card);
+    const foreign = await createLendingFixture(server);
+    await foreign.createLoan({}, await foreign.group.addMember(member));
+
+    for (const [borrowerId, expectedLoan] of [
+      [member.userId, memberLoan],
+      [card.membershipId, cardLoan],
+    ]) {
+      const {body} = await admin.get(
+        `/groups/${group.id}/loans?borrowerId=${borrowerId}`,
+      );
+      expect(body.data).toMatchObject([{id: expectedLoan.id}]);
+    }
+  });
+});
+
 describe('POST /groups/:id/loans', () => {
   it('lends to a member and to a card until no unit is left', async () => {
     const {group, admin, member, item} = await createLendingFixture(server, {

@@ -1,5 +1,6 @@
 import {
   STATUSES_BY_VIEW,
+  type GroupLoanQuery,
   type LoanSummary,
   type ReservationListQuery,
   type ReservationStatus,
@@ -60,9 +61,9 @@ export function getSortKey({
 export function listReservationPage(
   db: Database,
   scope: ReservationScope,
-  query: ReservationListQuery,
+  query: GroupLoanQuery,
 ): Promise<ReservationDetails[]> {
-  const {view, itemId, cursor, limit} = query;
+  const {view, itemId, borrowerId, cursor, limit} = query;
   const sortKey = getSortKey(query);
   const direction = view && view !== 'history' ? 'asc' : 'desc';
   const ids = buildIdsSql({
@@ -70,6 +71,7 @@ export function listReservationPage(
     statuses: view && STATUSES_BY_VIEW[view],
     condition: and(
       itemId ? eq(reservations.itemId, itemId) : undefined,
+      borrowerId ? eq(reservations.borrowerId, borrowerId) : undefined,
       buildInstantCursorCondition(
         cursor,
         reservations[sortKey],

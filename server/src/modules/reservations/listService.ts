@@ -1,9 +1,9 @@
 import {
   DAY_MS,
+  type GroupLoanQuery,
   type LoanSummary,
   type Page,
   type Reservation,
-  type ReservationListQuery,
 } from '@lendcrate/domain';
 import type {Caller} from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
@@ -28,7 +28,7 @@ export async function listReservations(
   context: ServiceContext,
   caller: Caller,
   scope: ReservationScope,
-  query: ReservationListQuery,
+  query: GroupLoanQuery,
 ): Promise<Page<Reservation>> {
   return buildPage(
     await listReservationPage(context.db, scope, query),

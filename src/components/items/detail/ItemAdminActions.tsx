@@ -12,7 +12,7 @@ interface ItemAdminActionsProps {
   group: Group | undefined;
 }
 
-/** An admin of the owner group edits the item; an admin of any group that lists it prints its label. */
+/** An admin of the owner group edits the item; an admin of any group that lists it prints its label and reads its loans. */
 export function ItemAdminActions({
   item,
   group,
@@ -46,6 +46,13 @@ export function ItemAdminActions({
           onPress={() => navigation.navigate('PrintLabels', params)}
         />
       )}
+      <Pill
+        icon="history"
+        title={t('items.detail.loanHistory')}
+        onPress={() =>
+          navigation.navigate('GroupLoans', {...params, tab: 'history'})
+        }
+      />
     </View>
   );
 }

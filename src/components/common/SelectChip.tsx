@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../common/Chip';
-import type {IconName} from '../common/Icon';
-import {SelectDialog, type SelectOption} from '../common/SelectDialog';
+import {Chip} from './Chip';
+import type {IconName} from './Icon';
+import {SelectDialog, type SelectOption} from './SelectDialog';
 
 interface SelectChipProps<Value> {
   label: string;
