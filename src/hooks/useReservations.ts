@@ -50,9 +50,7 @@ const PENDING_PAYMENT_REFETCH_INTERVAL_MS = 10_000;
 /** Open reservations are grouped by status on the device, so one page should hold them all. */
 const OPEN_PAGE_SIZE = 100;
 
-export function getReservationQueryKey(
-  reservationId: string,
-): readonly string[] {
+function getReservationQueryKey(reservationId: string): readonly string[] {
   return ['reservations', 'detail', reservationId];
 }
 

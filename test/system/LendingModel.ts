@@ -1,7 +1,6 @@
 const MINUTES_PER_DAY = 1440;
 
-export const isOpen = ({status}) =>
-  status !== 'returned' && status !== 'cancelled';
+const isOpen = ({status}) => status !== 'returned' && status !== 'cancelled';
 export const isCheckedOut = ({status}) =>
   ['on_loan', 'overdue', 'returned_pending'].includes(status);
 export const sumQty = reservations =>

@@ -33,7 +33,7 @@ export const community: typeof en = {
   },
   posts: {
     you: 'あなた',
-    deletedAccount: '退会したユーザー',
+    deletedAccount: '削除されたアカウント',
     removed: '管理者が削除しました',
   },
   reviews: {
@@ -105,7 +105,7 @@ export const community: typeof en = {
   },
   support: {
     intro:
-      'Lendcrateでお困りのことをお知らせください。アイテムや貸し出しについては、予約の画面からグループの管理者にメッセージを送ってください。',
+      'Lendcrateでお困りのことをお知らせください。アイテムや貸出については、予約の画面からグループの管理者にメッセージを送ってください。',
     replyByEmail: '{{email}} 宛てに返信します。',
     noReplyAddress:
       'カードにはメールアドレスがありません。返信が必要な場合は、連絡先を書いてください。',

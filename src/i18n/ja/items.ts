@@ -55,8 +55,8 @@ export const items: typeof en = {
     price: '1日あたりの料金（{{currency}}）',
     hourly: '時間単位の貸出を許可',
     allowNonMembers: 'メンバー以外にも貸し出す',
-    userReturn: '返却を確定する人',
-    blockedRanges: '予約できない日',
+    userReturn: '返却を確認する人',
+    blockedRanges: '予約不可日',
   },
   userReturn: {
     groupDefault: 'グループ設定',
@@ -76,8 +76,8 @@ export const items: typeof en = {
     lendingUnit: '貸出単位',
     byDay: '日単位',
     byDayOrHour: '日単位・時間単位',
-    graceBefore: '貸出前の予備日',
-    graceAfter: '貸出後の予備日',
+    graceBefore: '予約前の予備日',
+    graceAfter: '予約後の予備日',
   },
   editor: {
     createTitle: '新しいアイテム',
@@ -91,7 +91,7 @@ export const items: typeof en = {
     free: '無料',
     hourlyHint: '30分単位で時間を指定して借りられます。',
     nonMembersHint:
-      'アカウントがあれば、QRコードを読み取って誰でも予約できます。',
+      'アカウントがあれば、QRコードをスキャンして誰でも予約できます。',
     targetGroups: 'ほかのグループと共有',
     targetGroupsHint:
       '所有するのは「{{groupName}}」です。選んだグループも同じ在庫から借りられます。',
@@ -101,10 +101,10 @@ export const items: typeof en = {
     notOwnerTitle: 'このアイテムは編集できません',
   },
   book: {
-    scan: 'バーコードを読み取る',
+    scan: 'バーコードをスキャン',
     notIsbn:
       'ISBNではありません。978または979で始まるバーコードを使うか、入力内容を確認してください。',
-    idle: '本の場合は、ISBNを読み取るか入力すると書誌情報が入ります。',
+    idle: '本の場合は、ISBNをスキャンするか入力すると書誌情報が入ります。',
     loading: '本を検索しています…',
     found: '本が見つかりました。',
     notFound:
@@ -138,13 +138,13 @@ export const items: typeof en = {
     confirm: 'アーカイブ',
     confirmTitle: '「{{name}}」をアーカイブしますか？',
     confirmMessage:
-      '一覧に表示されなくなり、予約もできなくなります。貸出履歴は残り、「アーカイブしたアイテム」から元に戻せます。',
+      '一覧に表示されなくなり、予約もできなくなります。貸出履歴は残り、「アーカイブしたアイテム」から復元できます。',
     archived: 'アーカイブしました',
-    restore: '元に戻す',
-    restored: '元に戻しました',
+    restore: '復元',
+    restored: '復元しました',
     emptyTitle: 'アーカイブしたアイテムはありません',
     emptyMessage:
-      '一覧から外すには、編集画面で「アイテムをアーカイブ」を選びます。ここから元に戻せます。',
+      '一覧から外すには、編集画面で「アイテムをアーカイブ」を選びます。ここから復元できます。',
   },
   favourites: {
     emptyTitle: 'お気に入りはまだありません',

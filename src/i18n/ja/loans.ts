@@ -51,7 +51,7 @@ export const loans: typeof en = {
     pay: '今すぐ支払う',
     pickup: '受け取る',
     return: '返却する',
-    confirm: '返却を承認',
+    confirm: '返却を確認',
     reject: '差し戻す',
     cancel: 'キャンセル',
     extend: '延長',
@@ -69,7 +69,7 @@ export const loans: typeof en = {
     return: '「{{itemName}}」を返却しました。',
     returnPending:
       'ありがとうございます。管理者が「{{itemName}}」の返却を確認します。',
-    confirm: '「{{itemName}}」の返却を承認しました。',
+    confirm: '「{{itemName}}」の返却を確認しました。',
     reject: '「{{itemName}}」を貸出中に戻しました。',
     cancel: '「{{itemName}}」の予約をキャンセルしました。',
     extend: '「{{itemName}}」を{{end}}まで延長しました。',
@@ -288,7 +288,7 @@ export const loans: typeof en = {
     not_on_loan: 'このアイテムは貸出中ではありません。',
     free_items_only: '有料のため、個別の予約と支払いが必要です。',
     payout_account_not_ready:
-      'このグループはまだ支払いを受け付けられません。管理者に入金先の設定を依頼してください。',
+      'このグループはまだ支払いを受け付けられません。管理者に入金口座の設定を依頼してください。',
     already_available: 'この日程は空きました。予約できます。',
     waitlist_limit_reached:
       '空き待ちが上限に達しました。マイ貸出で不要なものを外してください。',

@@ -6,7 +6,7 @@ export const notifications: typeof en = {
   kinds: NOTIFICATION_TEXTS.ja,
   unreadButton: '通知、未読{{unreadCount}}件',
   new: '新着',
-  formerUser: '退会したユーザー',
+  formerUser: '削除されたアカウント',
   emptyTitle: '新しい通知はありません',
   emptyMessage: 'リマインダー、メッセージ、貸出の変更がここに表示されます。',
   emailTitle: 'メールで受け取る通知',

@@ -85,7 +85,6 @@ export type LendInput = z.output<typeof lendInputSchema>;
 export const returnInputSchema = z.object({
   condition: messageInputSchema.optional(),
 });
-export type ReturnInput = z.output<typeof returnInputSchema>;
 
 /** POST /reservations/:id/block-for-repair → Reservation. Blocks from today, by default for DEFAULT_REPAIR_DAYS. */
 export const repairInputSchema = z.object({
@@ -96,7 +95,6 @@ export type RepairInput = z.output<typeof repairInputSchema>;
 
 /** POST /groups/:id/returns → ScannedReturn. code is an item's qrCode or an ISBN. */
 export const scannedReturnInputSchema = z.object({code: codeSchema});
-export type ScannedReturnInput = z.output<typeof scannedReturnInputSchema>;
 
 /**
  * POST /reservation-batches → 201 ReservationBatch. POST /reservation-batches/quote → 204.
