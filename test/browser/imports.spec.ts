@@ -220,11 +220,12 @@ test('re-imports an edited export after its conflicts are confirmed', async ({
     }),
   );
   await openAs(page, group.admin, `groups/${group.id}/import`);
-  expect(await downloadText(page, 'Download a template')).toMatch(
-    /^\ufeffname,description,/,
-  );
-
+  const template = await downloadText(page, 'Download a template');
+  expect(template).toMatch(/^\ufeffname,description,/);
   const csv = await downloadText(page, 'Export as CSV');
+
+  await chooseFile(page, 'template.csv', template);
+  await expect(page.getByText('nothing below the headings')).toBeVisible();
   await chooseFile(page, 'items.csv', csv);
   await expect(page.getByText('1 item is already up to date.')).toBeVisible();
   await expect(

@@ -6,6 +6,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {hasErrorCode} from '../../utils/ApiError';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
+import {Callout} from '../common/Callout';
 import {InlineError} from '../common/InlineError';
 import {PageContainer} from '../common/PageContainer';
 import {ColumnMappingCard} from './ColumnMappingCard';
@@ -119,6 +120,9 @@ export function FilePreviewPage<Result>({
             changeOptions({encoding: label, columnMapping: undefined})
           }
         />
+      )}
+      {preview.data && layout?.columns.every(({sample}) => sample === '') && (
+        <Callout tone="warning" message={t('imports.noRows')} />
       )}
       {summary}
       {preview.data && layout && (

@@ -18,6 +18,8 @@ export const imports = {
   rowNumber: 'Row {{rowNumber}}',
   moreRows: 'and {{count, number}} more',
   listSeparator: ', ',
+  noRows:
+    'There is nothing below the headings. Fill in the file and choose it again.',
   fileTooLarge:
     'This file is larger than {{megabytes}} MB. Split it, or remove its pictures.',
   fields: {

@@ -20,6 +20,7 @@ export const imports: typeof en = {
   rowNumber: '{{rowNumber}}行目',
   moreRows: 'ほか{{count, number}}件',
   listSeparator: '、',
+  noRows: '見出しの下に行がありません。入力してから選び直してください。',
   fileTooLarge:
     'ファイルが{{megabytes}}MBを超えています。分割するか、画像を取り除いてください。',
   fields: {

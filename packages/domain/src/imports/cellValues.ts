@@ -23,7 +23,9 @@ const FALSE_WORDS = new Set(
 );
 
 /** Units that count single pieces. `2 boxes` and `2 dozen` stay errors. */
-const COUNT_UNIT_PATTERN = /([\d０-９])\s?(pcs?\.?|[個台冊本枚点脚])$/i;
+const COUNT_UNIT_PATTERN =
+  /([\d０-９])\s?(pcs?\.?|pieces?|units?|cop(y|ies)|[個台冊本枚点脚])$/i;
+const DAY_UNIT_PATTERN = /([\d０-９])\s?(days?|日間?)$/i;
 
 const MAX_QUOTED_LENGTH = 40;
 
@@ -40,7 +42,7 @@ export function parseBooleanCell(text: string): ParseResult<boolean> {
   );
 }
 
-export function parseIntegerCell(text: string): ParseResult<number> {
+function parseIntegerCell(text: string): ParseResult<number> {
   const result = parseDecimal(text, 0);
   return result.error?.code === 'too_many_decimals'
     ? createParseFailure('invalid_integer', `"${text}" is not an integer`)
@@ -50,6 +52,12 @@ export function parseIntegerCell(text: string): ParseResult<number> {
 export function parseQuantityCell(text: string): ParseResult<number> {
   return parseIntegerCell(
     unwrapTextLiteral(text).replace(COUNT_UNIT_PATTERN, '$1'),
+  );
+}
+
+export function parseDayCountCell(text: string): ParseResult<number> {
+  return parseIntegerCell(
+    unwrapTextLiteral(text).replace(DAY_UNIT_PATTERN, '$1'),
   );
 }
 

@@ -9,7 +9,7 @@ import {
   checkFormulaError,
   isPlaceholder,
   parseBooleanCell,
-  parseIntegerCell,
+  parseDayCountCell,
   parseQuantityCell,
   validateCellValue,
 } from './cellValues';
@@ -79,7 +79,7 @@ function parsePriceCell(text: string, currency: string): ParseResult<number> {
   // Accounting formats write zero as `€ -`.
   const result = /^(free|無料|\p{Sc}?\s*-\s*\p{Sc}?)$/iu.test(text)
     ? {value: 0}
-    : parseMoney(text, currency);
+    : parseMoney(text.replace(/ ?([/／] ?(day|日)|per day)$/i, ''), currency);
   const error = findPriceError(result.value, currency);
   return error ? {error} : result;
 }
@@ -105,7 +105,7 @@ function convertCell(
     case 'maxDays':
     case 'graceBefore':
     case 'graceAfter':
-      return parseIntegerCell(unwrapTextLiteral(text));
+      return parseDayCountCell(text);
     case 'hourly':
     case 'allowNonMembers':
     case 'userReturn':

@@ -186,6 +186,10 @@ describe('new rows', () => {
     ['description', '-', '-'],
     ['stock', '１２台', 12],
     ['stock', '4 pcs', 4],
+    ['stock', '3 copies', 3],
+    ['maxDays', '7 days', 7],
+    ['graceAfter', '２日間', 2],
+    ['price', '€12.50 / day', 1250],
   ])('parses %s %j', (field, text, expectedValue) => {
     expect(
       planLines(`name|${field}`, `Lamp|${text}`).creates[0].values[field],
@@ -199,6 +203,8 @@ describe('new rows', () => {
     ['stock', 'two', 'invalid_number'],
     ['stock', '2 boxes', 'invalid_number'],
     ['stock', '-', 'invalid_number'],
+    ['maxDays', '2 weeks', 'invalid_number'],
+    ['maxDays', '5月3日', 'invalid_number'],
     ['maxDays', '366', 'too_big'],
     ['maxDays', '2024-05-03', 'invalid_number'],
     ['hourly', 'maybe', 'invalid_boolean'],

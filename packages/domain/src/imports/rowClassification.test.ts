@@ -42,6 +42,7 @@ describe('total rows', () => {
     '|小　計|５台',
     '|Summe|5',
     '|Film total|5',
+    '|Lamp Total|5',
     '|Total for film|5',
     '|Lighting subtotal|5',
     '|撮影機材 合計|5',
@@ -75,6 +76,7 @@ describe('total rows', () => {
     '3|Total station|5',
     '3|Total Recall|1',
     '3|Total Recall|5||DVD',
+    '3|Total Film|5|Film|Magazine',
     '3|Total 90|1',
     '3|時計|5',
     '3|温度計|5',
@@ -131,6 +133,7 @@ describe('section headings without merged cells', () => {
     'Lights:',
     '※貸出は1週間',
     '* On order',
+    '||※ Counted yearly',
   ])('reports %s as section_heading', line => {
     expect(classifyLines(buildLines(line))).toMatchObject({
       ...CLEAN_RESULT,
@@ -149,6 +152,15 @@ describe('section headings without merged cells', () => {
     ).toMatchObject({
       ...CLEAN_RESULT,
       nameOnlyNames: ['Lights'],
+    });
+  });
+
+  it('ignores a name-only row whose section ends with its total', () => {
+    expect(
+      classifyLines([...buildLines('Lights'), 'Lights total|3']),
+    ).toMatchObject({
+      ...CLEAN_RESULT,
+      ignoredNames: ['Lights', 'Lights total'],
     });
   });
 

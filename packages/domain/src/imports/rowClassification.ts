@@ -1,18 +1,18 @@
 import type {FieldError} from '../common/errors';
 import {
-  findFirstValueIndex,
   getSourceRowNumber,
   hasOwnValue,
   isOnlyValue,
   type RowColumns,
 } from './rowValues';
+import {createRunningSums} from './runningSums';
 import {
   findProbableHeadings,
   matchMergedHeading,
   type Certainty,
 } from './sectionHeadings';
 import type {SheetRow} from './sheets';
-import {getQuantity, matchTotalRow, type RowSum} from './totalRows';
+import {isSectionTotal, matchTotalRow} from './totalRows';
 
 export interface RowClassification {
   /** Rows that are certainly section headings or totals. */
@@ -57,10 +57,6 @@ function findNameOnlyRows(
   return nameOnlyRows.length <= rows.length / 2 ? nameOnlyRows : [];
 }
 
-function createRowSum(): RowSum {
-  return {rowCount: 0, quantity: 0};
-}
-
 /** isExport turns off the rules for name-only rows, which in an export are added items. */
 export function classifyRows(
   rows: SheetRow[],
@@ -77,18 +73,8 @@ export function classifyRows(
     isExport ? [] : findProbableHeadings(rows, columns),
   );
 
-  const tableSum = createRowSum();
-  let section = {name: '', sum: createRowSum()};
-  let folder = {name: '', sum: createRowSum()};
-  // Unlike section.sum, it continues past a name-only row, which may be an item.
-  let subtotalSum = createRowSum();
+  const runningSums = createRunningSums(columns);
 
-  const startSection = (row: SheetRow): void => {
-    section = {
-      name: row.cells[findFirstValueIndex(row)] ?? '',
-      sum: createRowSum(),
-    };
-  };
   const excludeRow = (
     row: SheetRow,
     certainty: Certainty,
@@ -99,29 +85,24 @@ export function classifyRows(
     } else {
       result.errorsByRow.set(row, error);
     }
-    startSection(row);
-    subtotalSum = createRowSum();
-  };
-  const addToSums = (row: SheetRow): void => {
-    const folderName = row.cells[columns.folderIndex] || folder.name;
-    if (folderName !== folder.name) {
-      folder = {name: folderName, sum: createRowSum()};
-    }
-    const quantity = getQuantity(row, columns);
-    for (const sum of [tableSum, subtotalSum, section.sum, folder.sum]) {
-      sum.rowCount++;
-      sum.quantity += quantity;
-    }
+    runningSums.startSection(row);
+    runningSums.startSubtotal();
   };
 
-  rows.forEach(row => {
+  for (const row of rows) {
     const headingCertainty = matchMergedHeading(row, columns);
-    const totalCertainty = matchTotalRow(row, columns, {
-      sums: [tableSum, subtotalSum, section.sum, folder.sum],
-      sectionNames: [section.name, folder.name],
-    });
+    const totalCertainty = matchTotalRow(
+      row,
+      columns,
+      runningSums.getPrecedingRows(),
+    );
     const mergedNameError = checkMergedName(row, columns);
     if (totalCertainty && headingCertainty !== 'certain') {
+      const headingRow = result.nameOnlyRows.at(-1);
+      if (headingRow && isSectionTotal(row, headingRow, columns)) {
+        result.nameOnlyRows.pop();
+        excludeRow(headingRow, totalCertainty, HEADING_ERROR);
+      }
       excludeRow(row, totalCertainty, TOTAL_ERROR);
     } else if (mergedNameError) {
       result.errorsByRow.set(row, mergedNameError);
@@ -130,12 +111,12 @@ export function classifyRows(
     } else if (probableHeadings.has(row)) {
       excludeRow(row, 'probable', HEADING_ERROR);
     } else {
-      addToSums(row);
+      runningSums.addEntry(row);
       if (nameOnlyRows.has(row)) {
         result.nameOnlyRows.push(row);
-        startSection(row);
+        runningSums.startSection(row);
       }
     }
-  });
+  }
   return result;
 }

@@ -38,21 +38,24 @@ export function matchMergedHeading(
     : 'probable';
 }
 
-/** Returns the name-only rows that name the next row's folder, or have markup that most names lack. */
+/** Returns the rows whose only value has markup that most names lack, or is a name equal to the next row's folder. */
 export function findProbableHeadings(
   rows: SheetRow[],
-  {nameIndex, folderIndex}: RowColumns,
+  {nameIndex, folderIndex, keyIndexes}: RowColumns,
 ): SheetRow[] {
-  const hasMarkup = ({cells}: SheetRow): boolean =>
-    HEADING_MARKUP_PATTERN.test(cells[nameIndex] ?? '');
-  const isMarkupRare = rows.filter(hasMarkup).length <= rows.length / 2;
-  return rows.filter(
-    (row, rowIndex) =>
-      isOnlyValue(row, nameIndex) &&
-      ((isMarkupRare && hasMarkup(row)) ||
-        isSameLabel(
-          row.cells[nameIndex] ?? '',
-          rows[rowIndex + 1]?.cells[folderIndex] ?? '',
-        )),
-  );
+  const hasMarkup = (text = ''): boolean => HEADING_MARKUP_PATTERN.test(text);
+  const isMarkupRare =
+    rows.filter(({cells}) => hasMarkup(cells[nameIndex])).length <=
+    rows.length / 2;
+  return rows.filter((row, rowIndex) => {
+    const columnIndex = findFirstValueIndex(row);
+    const text = row.cells[columnIndex] ?? '';
+    const nextFolderName = rows[rowIndex + 1]?.cells[folderIndex] ?? '';
+    return (
+      isOnlyValue(row, columnIndex) &&
+      !keyIndexes.includes(columnIndex) &&
+      ((isMarkupRare && hasMarkup(text)) ||
+        (columnIndex === nameIndex && isSameLabel(text, nextFolderName)))
+    );
+  });
 }

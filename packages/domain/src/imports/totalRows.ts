@@ -15,7 +15,7 @@ const TOTAL_LABEL_PATTERN = new RegExp(
 );
 /** `Cameras total` and `Total cameras`, but also the title `Total Recall`. A total station is a surveying instrument. */
 const TOTAL_WORD_PATTERN =
-  /^(sub-?)?total\b(?! ?station)[ :-]*((of|for) )?|[ :-]+(totals?|集?計):?$/;
+  /^(sub-?)?total\b(?! ?station)[ :-]*((of|for) )?|[ :-]+((sub-?)?totals?|[集小合]?計):?$/;
 
 /** The number of data rows and the sum of their quantities. */
 export interface RowSum {
@@ -26,7 +26,7 @@ export interface RowSum {
 export interface PrecedingRows {
   /** Since the header, and since the last heading, total or change of folder. */
   sums: RowSum[];
-  /** The last heading and the last folder. */
+  /** The last heading, the last folder and the last name. */
   sectionNames: string[];
 }
 
@@ -57,54 +57,77 @@ function listStatedTotals(row: SheetRow, columns: RowColumns): number[] {
         .map(Number);
 }
 
+/** Whether totalRow is named like `Cameras total` and headingRow `Cameras`. */
+export function isSectionTotal(
+  totalRow: SheetRow,
+  headingRow: SheetRow,
+  {nameIndex}: RowColumns,
+): boolean {
+  return isSameLabel(
+    normalizeLabel(totalRow.cells[nameIndex]).replace(TOTAL_WORD_PATTERN, ''),
+    headingRow.cells[nameIndex] ?? '',
+  );
+}
+
+/** Returns the name column, unless it is blank or a count and the label is in another column. */
+function findLabelIndex(row: SheetRow, {nameIndex}: RowColumns): number {
+  const isLabel = (index: number): boolean =>
+    hasOwnValue(row, index) &&
+    !COUNT_PATTERN.test(removeSpaces(normalizeLabel(row.cells[index])));
+  return isLabel(nameIndex)
+    ? nameIndex
+    : row.cells.findIndex((_, index) => isLabel(index));
+}
+
+/** Whether the row has, besides its label and folder, text such as an author, or a numeric name such as `1984`. */
+function hasEntryDetails(
+  row: SheetRow,
+  labelIndex: number,
+  {nameIndex, quantityIndex, folderIndex, mappedIndexes}: RowColumns,
+): boolean {
+  return mappedIndexes.some(
+    index =>
+      ![labelIndex, quantityIndex, folderIndex].includes(index) &&
+      hasOwnValue(row, index) &&
+      (index === nameIndex || /\p{L}/u.test(row.cells[index] ?? '')),
+  );
+}
+
 /** A row is certainly a total if its label says so and its figure adds up, and probably one with either alone. */
 export function matchTotalRow(
   row: SheetRow,
   columns: RowColumns,
   {sums, sectionNames}: PrecedingRows,
 ): Certainty | undefined {
-  const {nameIndex, quantityIndex, folderIndex, keyIndexes, mappedIndexes} =
-    columns;
-  const isLabel = (index: number): boolean =>
-    hasOwnValue(row, index) &&
-    !COUNT_PATTERN.test(removeSpaces(normalizeLabel(row.cells[index])));
-  const labelIndex = isLabel(nameIndex)
-    ? nameIndex
-    : row.cells.findIndex((_, index) => isLabel(index));
+  const labelIndex = findLabelIndex(row, columns);
   const label = normalizeLabel(row.cells[labelIndex]);
   const isExplicit = TOTAL_LABEL_PATTERN.test(removeSpaces(label));
-  // Beside a label that only contains the word, a numeric name such as `1984` is a name.
-  const hasTotalWord =
-    TOTAL_WORD_PATTERN.test(label) &&
-    (labelIndex === nameIndex || !hasOwnValue(row, nameIndex));
-  if (
-    !(isExplicit || hasTotalWord) ||
-    keyIndexes.some(index => index !== labelIndex && hasOwnValue(row, index))
-  ) {
+  const isCandidate =
+    (isExplicit ||
+      (TOTAL_WORD_PATTERN.test(label) &&
+        !hasEntryDetails(row, labelIndex, columns))) &&
+    !columns.keyIndexes.some(
+      index => index !== labelIndex && hasOwnValue(row, index),
+    );
+  if (!isCandidate) {
     return undefined;
   }
 
+  // Most items have a quantity of 1, so that figure confirms only an explicit label.
   const statedTotals = listStatedTotals(row, columns).filter(
-    total => total > 0,
+    total => total >= (isExplicit ? 1 : 2),
+  );
+  const matchingSums = sums.filter(({quantity}) =>
+    statedTotals.includes(quantity),
   );
   const subject = label.replace(TOTAL_WORD_PATTERN, '');
   if (isExplicit || sectionNames.some(name => isSameLabel(name, subject))) {
-    return sums.some(
-      ({quantity, rowCount}) =>
-        statedTotals.includes(quantity) || statedTotals.includes(rowCount),
-    )
+    return matchingSums.length > 0 ||
+      sums.some(({rowCount}) => statedTotals.includes(rowCount))
       ? 'certain'
       : 'probable';
   }
-  const hasItemDetails = mappedIndexes.some(
-    index =>
-      ![labelIndex, quantityIndex, folderIndex].includes(index) &&
-      hasOwnValue(row, index),
-  );
-  return !hasItemDetails &&
-    sums.some(
-      ({quantity, rowCount}) => rowCount > 1 && statedTotals.includes(quantity),
-    )
+  return matchingSums.some(({rowCount}) => rowCount > 1)
     ? 'probable'
     : undefined;
 }

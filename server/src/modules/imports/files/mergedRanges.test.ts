@@ -5,6 +5,7 @@ import {
   planItemImport,
 } from '@lendcrate/domain';
 import {describe, expect, it} from 'vitest';
+import {readSample} from '../../../../../test/fixtures/imports/samples';
 import {buildWorkbook} from '../../../../../test/fixtures/imports/workbooks';
 import {readImportTable} from './tableReader';
 
@@ -174,5 +175,20 @@ describe('cells merged across', () => {
       items: [{name: 'Tripod'}, {name: 'Lamp', stock: 2}],
       rowErrors: [],
     });
+  });
+});
+
+it('reads a ledger that LibreOffice saved, with a two-row header, merged categories and subtotals', async () => {
+  expect(
+    await planWorkbook(readSample('ledger_libreoffice.xlsx')),
+  ).toMatchObject({
+    items: [
+      {name: 'EOS 90D', stock: 2, folder: 'カメラ', description: '要充電'},
+      {name: 'GoPro', stock: 3, folder: 'カメラ', description: '要充電'},
+      {name: 'マイク', stock: 4, folder: '音響', description: ''},
+      {name: '騒音計', stock: 1, folder: '音響', description: ''},
+    ],
+    ignoredRows: [{rowNumber: 7}, {rowNumber: 10}, {rowNumber: 11}],
+    rowErrors: [{rowNumber: 13, code: 'section_heading'}],
   });
 });
