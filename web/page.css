@@ -26,3 +26,8 @@ body {
 #root:empty {
   background: url('/favicon.svg') center / 72px no-repeat;
 }
+
+/* Wraps Japanese between phrases instead of inside words. */
+html:lang(ja) {
+  word-break: auto-phrase;
+}

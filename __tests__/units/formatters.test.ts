@@ -9,8 +9,13 @@ test.each([
   [{startDate: '2027-03-10', endDate: '2027-03-10'}, 'Wed, Mar 10'],
   [
     {startDate: '2027-12-31', endDate: '2028-01-01'},
-    'Fri, Dec 31, 2027 – Sat, Jan 1, 2028',
+    'Dec 31, 2027 – Jan 1, 2028',
   ],
+  [
+    {startDate: '2026-12-31', endDate: '2027-01-06'},
+    'Dec 31, 2026 – Jan 6, 2027',
+  ],
+  [{startDate: '2027-01-06', endDate: '2027-01-08'}, 'Wed, Jan 6 – Fri, Jan 8'],
   [
     {
       startDate: '2027-03-10',

@@ -63,6 +63,7 @@ export function createFormatters(locale: string): Formatters {
     ...yearOptions,
     weekday: 'short',
   });
+  const formatDateWithoutWeekday = createUtcFormatter(yearOptions);
   const formatUtcTime = createUtcFormatter(timeOptions);
   const formatInstantWithoutYear = createDateFormatter(locale, {
     ...dayOptions,
@@ -98,11 +99,12 @@ export function createFormatters(locale: string): Formatters {
     if (startTime && endTime) {
       return `${formatDate(startDate)} · ${formatTime(startTime)} – ${formatTime(endTime)}`;
     }
+    // Two years and two weekdays do not fit on one line of a phone.
     const formatEndpoint = [startDate, endDate].every(isCurrentYear)
       ? formatDateWithoutYear
-      : formatDateWithYear;
+      : formatDateWithoutWeekday;
     return startDate === endDate
-      ? formatEndpoint(startDate)
+      ? formatDate(startDate)
       : `${formatEndpoint(startDate)} – ${formatEndpoint(endDate)}`;
   }
 

@@ -61,6 +61,7 @@ test('an admin issues, replaces, renames and revokes a card', async ({
   expect(await getSignInStatus(lostUrl)).toBe(200);
 
   await pressButton(page, 'Replace lost card');
+  await expectNoAxeViolations(page);
   await pressButton(page, 'Replace card');
   await expect(page.getByText('This is the new code.')).toBeVisible();
   const newUrl = await decodeFigure(page, 'QR code for Mia');

@@ -1,5 +1,12 @@
 import {Overlay} from '@rneui/themed';
-import {useContext, type ReactElement, type ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {
@@ -26,6 +33,11 @@ interface DialogProps {
   scrollable?: boolean;
 }
 
+/** Tells the enclosing Dialog that a nested one covers it. */
+const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(
+  null,
+);
+
 export function Dialog({
   visible = true,
   title,
@@ -37,54 +49,67 @@ export function Dialog({
   const {t} = useTranslation();
   const styles = useStyles();
   const warning = useContext(DialogWarningContext);
+  const setIsParentCovered = useContext(SetCoveredContext);
+  const [isCovered, setIsCovered] = useState(false);
+
+  useEffect(() => {
+    if (visible) {
+      setIsParentCovered?.(true);
+      return () => setIsParentCovered?.(false);
+    }
+  }, [visible, setIsParentCovered]);
+
   if (!visible) {
     return null;
   }
   return (
-    <Overlay
-      isVisible
-      aria-label={title}
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onBackdropPress={onClose}
-      pressableProps={{accessible: false, tabIndex: -1}}
-      backdropStyle={styles.backdrop}
-      overlayStyle={styles.dialog}>
-      <View style={styles.header}>
-        <Text
-          variant="title"
-          role="heading"
-          aria-level={2}
-          style={layoutStyles.fill}>
-          {title}
-        </Text>
-        {!footer && (
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            color="secondaryText"
-            onPress={onClose}
-            style={styles.closeButton}
-          />
-        )}
-      </View>
-      {warning ? (
-        <View style={styles.content}>
-          <Callout tone="warning" message={warning} />
+    <SetCoveredContext value={setIsCovered}>
+      <Overlay
+        isVisible
+        aria-label={title}
+        aria-hidden={isCovered}
+        statusBarTranslucent
+        supportedOrientations={['portrait', 'landscape']}
+        onBackdropPress={onClose}
+        pressableProps={{accessible: false, tabIndex: -1}}
+        backdropStyle={styles.backdrop}
+        overlayStyle={styles.dialog}>
+        <View style={styles.header}>
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={2}
+            style={layoutStyles.fill}>
+            {title}
+          </Text>
+          {!footer && (
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              color="secondaryText"
+              onPress={onClose}
+              style={styles.closeButton}
+            />
+          )}
         </View>
-      ) : null}
-      {scrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
-          contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.content, layoutStyles.shrink]}>{children}</View>
-      )}
-      {footer ? <View style={styles.content}>{footer}</View> : null}
-    </Overlay>
+        {warning ? (
+          <View style={styles.content}>
+            <Callout tone="warning" message={warning} />
+          </View>
+        ) : null}
+        {scrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, layoutStyles.shrink]}>{children}</View>
+        )}
+        {footer ? <View style={styles.content}>{footer}</View> : null}
+      </Overlay>
+    </SetCoveredContext>
   );
 }
 

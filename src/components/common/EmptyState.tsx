@@ -12,6 +12,8 @@ interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: ButtonProps;
+  /** Matches the width of sibling content, instead of a dialog's. */
+  fullWidth?: boolean;
   /** Rendered under action. */
   children?: ReactNode;
 }
@@ -23,13 +25,14 @@ export function EmptyState({
   message,
   tone = 'primary',
   action,
+  fullWidth,
   children,
 }: EmptyStateProps): ReactElement {
   const colors = useColors();
   const {foreground, background} = toneColors[tone];
   return (
     <View style={styles.container}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, !fullWidth && styles.narrow]}>
         <View
           style={[styles.iconCircle, {backgroundColor: colors[background]}]}>
           <Icon name={icon} size={44} color={foreground} />
@@ -55,7 +58,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  card: {width: '100%', maxWidth: sizes.dialogWidth, padding: spacing.xl},
+  card: {width: '100%', padding: spacing.xl},
+  narrow: {maxWidth: sizes.dialogWidth},
   iconCircle: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -12,6 +12,7 @@ interface PillProps {
   onPress: () => void;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Replaces icon while it is above 0, so that the pill keeps its width. */
   count?: number;
   /** Shows count in red. */
   urgent?: boolean;
@@ -39,11 +40,11 @@ export function Pill({
       onPress={onPress}
       style={styles.target}>
       <View style={styles.outline}>
-        {icon && <Icon name={icon} size={18} />}
+        <CountBadge count={count} urgent={urgent} />
+        {icon && count === 0 && <Icon name={icon} size={18} />}
         <Text color="primary" numberOfLines={1} style={layoutStyles.shrink}>
           {title}
         </Text>
-        <CountBadge count={count} urgent={urgent} />
         {trailingIcon && <Icon name={trailingIcon} size={18} />}
       </View>
     </Touchable>

@@ -27,6 +27,7 @@ export function SelectChip<Value>({
     <>
       <Chip
         icon={icon}
+        trailingIcon="arrow-drop-down"
         title={title}
         label={t('common.labelledValue', {label, value: title})}
         onPress={() => setIsOpen(true)}

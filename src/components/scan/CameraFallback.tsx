@@ -18,6 +18,7 @@ export function CameraFallback({
 
   return (
     <EmptyState
+      fullWidth
       icon="no-photography"
       title={t(`scan.camera.${reason}.title`)}
       message={t(

@@ -237,7 +237,7 @@ export const loans = {
       upcoming: 'Upcoming',
       history: 'History',
     },
-    allBorrowers: 'Everyone',
+    allBorrowers: 'All borrowers',
     clearItem: 'Show every item, not only {{itemName}}',
     noMatchesTitle: 'No loans match',
     noMatchesMessage: 'Try another tab, or clear the filters.',

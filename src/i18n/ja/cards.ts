@@ -79,7 +79,7 @@ export const cards = {
     hint: 'リンクかQRコードがあれば誰でも参加できます。1つの招待を何人でも使え、14日間有効です。',
     create: '招待を作成',
     createAnother: '別の招待を作成',
-    validUntil: '{{date}}まで有効',
+    validUntil: '{{date}}まで',
     qrCode: '招待のQRコード',
     copy: 'リンクをコピー',
     copied: 'リンクをコピーしました',

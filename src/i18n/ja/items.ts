@@ -59,7 +59,7 @@ export const items: typeof en = {
     blockedRanges: '予約不可日',
   },
   userReturn: {
-    groupDefault: 'グループ設定',
+    groupDefault: '既定',
     borrower: '借りた人',
     admin: '管理者',
     borrowerHint: '借りた人が「返却」を押すと貸出が完了します。',

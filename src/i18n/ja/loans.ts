@@ -238,7 +238,7 @@ export const loans: typeof en = {
       upcoming: '予約',
       history: '履歴',
     },
-    allBorrowers: '全員',
+    allBorrowers: 'すべての人',
     clearItem: '「{{itemName}}」の絞り込みを解除',
     noMatchesTitle: '該当する貸出がありません',
     noMatchesMessage: 'ほかのタブを見るか、絞り込みを解除してください。',

@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/common/Button';
+import {Columns} from '../../components/common/Columns';
 import {InlineError} from '../../components/common/InlineError';
 import {LoadingIndicator} from '../../components/common/LoadingIndicator';
 import {PageContainer} from '../../components/common/PageContainer';
@@ -14,7 +15,7 @@ import {ReportPeriodPill} from '../../components/reports/ReportPeriodPill';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useShareLoanHistory, useUsageReport} from '../../hooks/useReports';
 import type {ScreenProps} from '../../navigation/types';
-import {layoutStyles} from '../../theme';
+import {layoutStyles, useIsWideLayout} from '../../theme';
 
 export default function UsageReportScreen({
   route,
@@ -22,13 +23,14 @@ export default function UsageReportScreen({
 }: ScreenProps<'UsageReport'>): ReactElement {
   const {groupId} = route.params;
   const {t} = useTranslation();
+  const isWideLayout = useIsWideLayout();
   const isOnline = useIsOnline();
   const [month, setMonth] = useState<string>();
   const query = useUsageReport(groupId, month);
   const historyMutation = useShareLoanHistory(groupId);
 
   return (
-    <PageContainer onRefresh={query.refetch}>
+    <PageContainer wide={isWideLayout} onRefresh={query.refetch}>
       <QueryState query={query}>
         {report => (
           <>
@@ -43,17 +45,25 @@ export default function UsageReportScreen({
             {query.isPlaceholderData ? (
               <LoadingIndicator />
             ) : (
-              <>
-                <MonthlyLoansCard {...report} />
-                <OnTimeCard {...report} />
-                <MostBorrowedCard {...report} />
-                <NeverBorrowedCard
-                  {...report}
-                  onOpenItem={itemId =>
-                    navigation.navigate('ItemDetail', {itemId, groupId})
-                  }
-                />
-              </>
+              <Columns
+                left={
+                  <>
+                    <MonthlyLoansCard {...report} />
+                    <OnTimeCard {...report} />
+                  </>
+                }
+                right={
+                  <>
+                    <MostBorrowedCard {...report} />
+                    <NeverBorrowedCard
+                      {...report}
+                      onOpenItem={itemId =>
+                        navigation.navigate('ItemDetail', {itemId, groupId})
+                      }
+                    />
+                  </>
+                }
+              />
             )}
             <InlineError error={historyMutation.error} />
             <Button

@@ -1,9 +1,9 @@
 import {hasPermission, type Item} from '@lendcrate/domain';
 import {useDeferredValue, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useActiveGroup} from '../../../context/ActiveGroupContext';
 import {useGroup} from '../../../hooks/useGroups';
-import {spacing, useIsWideLayout} from '../../../theme';
+import {useIsWideLayout} from '../../../theme';
+import {Columns} from '../../common/Columns';
 import {ItemFeedback} from '../../community/ItemFeedback';
 import {ItemCalendar} from '../../loans/ItemCalendar';
 import {ItemLoanActions} from '../../loans/ItemLoanActions';
@@ -52,18 +52,22 @@ export function ItemDetails({
   );
 
   return isWideLayout && isListed ? (
-    <View style={styles.columns}>
-      <View style={styles.column}>
-        {summary}
-        {about}
-        {groupSections}
-      </View>
-      <View style={styles.column}>
-        {loanActions}
-        {adminActions}
-        {calendar}
-      </View>
-    </View>
+    <Columns
+      left={
+        <>
+          {summary}
+          {about}
+          {groupSections}
+        </>
+      }
+      right={
+        <>
+          {loanActions}
+          {adminActions}
+          {calendar}
+        </>
+      }
+    />
   ) : (
     <>
       {summary}
@@ -75,8 +79,3 @@ export function ItemDetails({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
-  column: {flex: 1, gap: spacing.md},
-});
