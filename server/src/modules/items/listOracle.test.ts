@@ -134,8 +134,53 @@ test('every combination of sort and filters agrees with filtering in memory', as
       numRuns: 250,
       examples: [
         [{...unfiltered, keywords: ['clustered']}],
+        [{...unfiltered, keywords: ['camera', 'tripod', 'amer', 'clustered']}],
         [{...unfiltered, folderId: parent.id, available: true}],
       ],
     },
   );
 }, 60_000);
+
+test.each(['wireless', "o'ne\\i", 'z & !:', '🎸🎸', 'デジタル'])(
+  'name order pages through the matches before, in and after the names that start with %s',
+  async prefix => {
+    const group = await server.createGroup();
+    const folder = await createFolder(group, 'Stock');
+    const createSeries = (name, length, matchInterval) =>
+      Array.from({length}, (_, index) => ({
+        name: `${name} ${String(index).padStart(3, '0')}`,
+        description: index % matchInterval === matchInterval - 1 ? 'match' : '',
+        folderId: index % 3 === 0 ? null : folder.id,
+      }));
+    const seriesInNameOrder = [
+      createSeries('a', 310, Infinity),
+      createSeries('b', 40, 10),
+      createSeries(prefix, 60, 1),
+      createSeries('🪕', 20, 10),
+    ].flat();
+    await createItemBatch(server, group, seriesInNameOrder);
+    await createItemBatch(server, await server.createGroup(), [
+      {name: 'b foreign', description: 'match'},
+    ]);
+
+    for (const limit of [3, 30]) {
+      for (const folderFilter of [{}, {folderId: folder.id}]) {
+        const expectedNames = seriesInNameOrder
+          .filter(
+            item =>
+              item.description && (!folderFilter.folderId || item.folderId),
+          )
+          .map(({name}) => name);
+        const parameters = new URLSearchParams({
+          q: 'match',
+          sort: 'name',
+          limit,
+          ...folderFilter,
+        });
+        expect(await fetchPages(group, parameters)).toEqual(
+          expectedNames.slice(0, limit * PAGE_COUNT),
+        );
+      }
+    }
+  },
+);

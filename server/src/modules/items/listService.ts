@@ -9,59 +9,14 @@ import {
 } from '@lendcrate/domain';
 import * as z from 'zod';
 import type {ServiceContext} from '../../core/context';
-import type {Database} from '../../database/connection';
 import {buildPage, decodeCursor} from '../../database/pagination';
 import {listFolderSubtreeIds} from '../folders/service';
+import {selectArchivedRows} from './archiveQueries';
 import {selectHashtags} from './hashtagQueries';
-import {
-  lookUpItemRows,
-  selectArchivedRows,
-  type ItemListRow,
-  type ItemSearch,
-} from './listQueries';
-import {hasIndexedFilters, scanItemRows} from './scanQueries';
 import {splitKeywords} from './searchKeys';
+import {findItemRows} from './searchStrategy';
 import {countKeySchema, sortOrders, textKeySchema} from './sortOrders';
 import {convertItemSummary} from './summaries';
-
-const SHORT_SCAN_ROW_COUNT = 300;
-const LONG_SCAN_ROW_COUNT = 3000;
-
-/**
- * A frequent match fills a page soonest by reading in sort order, and a rare one through
- * its index. The planner misjudges which applies to substrings and to combined hashtags,
- * so a short scan measures the frequency. It also answers small groups outright.
- */
-async function findItemRows(
-  db: Database,
-  search: ItemSearch,
-): Promise<ItemListRow[]> {
-  const shortScan = await scanItemRows(
-    db,
-    search,
-    hasIndexedFilters(search) ? SHORT_SCAN_ROW_COUNT : null,
-  );
-  if (shortScan.isComplete) {
-    return shortScan.rows;
-  }
-  const expectedMatchCount =
-    (shortScan.rows.length / SHORT_SCAN_ROW_COUNT) * LONG_SCAN_ROW_COUNT;
-  if (expectedMatchCount >= search.rowLimit) {
-    const longScan = await scanItemRows(
-      db,
-      {
-        ...search,
-        cursorKeys: shortScan.rows.at(-1)!.sortKeys,
-        rowLimit: search.rowLimit - shortScan.rows.length,
-      },
-      LONG_SCAN_ROW_COUNT,
-    );
-    if (longScan.isComplete) {
-      return [...shortScan.rows, ...longScan.rows];
-    }
-  }
-  return lookUpItemRows(db, search);
-}
 
 export async function listItems(
   context: ServiceContext,

@@ -1,86 +1,73 @@
 import type {ItemSort} from '@lendcrate/domain';
-import {and, eq, not, or, sql, type SQL} from 'drizzle-orm';
+import {and, eq, not, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {definePreparedQuery} from '../../database/preparedQuery';
-import {buildAvailableQtySql} from '../reservations/availabilitySql';
 import {
+  buildOpaqueParameter,
+  definePreparedQuery,
+  definePreparedVariants,
+} from '../../database/preparedQuery';
+import {
+  buildAfterCursorSql,
   buildListRowSql,
+  buildPageOrderSql,
+  buildSearchParameters,
+  hasHashtags,
+  hasKeywords,
+  isAvailable,
+  isInFolders,
+  lateralItem,
   type ItemListRow,
   type ItemSearch,
-} from './listQueries';
-import {buildSubstringPattern} from './searchKeys';
-import {buildCursorSql, buildOrderSql, listSortColumns} from './sortOrders';
-import {itemGroups, items} from './tables';
+} from './listSql';
+import {buildOrderSql} from './sortOrders';
+import {itemGroups} from './tables';
 
-interface ScanShape {
+interface ScanVariant {
   sort: ItemSort;
   hasCursor: boolean;
   hasFilters: boolean;
   isAvailableOnly: boolean;
 }
 
-type ScanStatement = (
-  db: Database,
-  parameters: Record<string, unknown>,
-) => Promise<{row: ItemListRow; isAtScanLimit: boolean | null}[]>;
-
-/**
- * A parameter whose value the planner cannot see. Every execution then has the same
- * estimate, so PostgreSQL keeps one ordered index scan for small and large groups alike.
- */
-function buildOpaqueParameter(name: string, sqlType: string): SQL {
-  return sql`(select ${sql.placeholder(name)}::${sql.raw(sqlType)})`;
-}
-
-const availableQty = buildAvailableQtySql({now: sql.placeholder('now')});
 const scanLimit = buildOpaqueParameter('maxScannedRows', 'integer');
-const folderIds = buildOpaqueParameter('folderIds', 'uuid[]');
-const isAtScanLimit = sql<boolean | null>`scan_index = ${scanLimit}`;
-const matchesFilters = sql`(
-  ${itemGroups.searchText} like all(${buildOpaqueParameter('patterns', 'text[]')}::text[])
-  and ${itemGroups.hashtags} @> ${buildOpaqueParameter('hashtags', 'text[]')}
-  and (${folderIds} is null or ${itemGroups.folderId} = any(${folderIds}::uuid[])))`;
+const matchesFilters = and(hasKeywords, hasHashtags, isInFolders);
 
-function defineScanStatement(
-  statementName: string,
-  {sort, hasCursor, hasFilters, isAvailableOnly}: ScanShape,
-): ScanStatement {
-  const order = buildOrderSql(sort);
-  const cursorKeys = listSortColumns(sort).map((column, index) =>
-    buildOpaqueParameter(`cursorKey${index}`, column.getSQLType()),
-  );
+/** The FROM, WHERE and ORDER BY clauses of a scan. Filters apply outside it, so they never affect its plan. */
+function buildScanClauses(sort: ItemSort, hasCursor: boolean): SQL {
   const isScanned = and(
     eq(itemGroups.groupId, buildOpaqueParameter('groupId', 'uuid')),
     not(itemGroups.isArchived),
-    hasCursor ? buildCursorSql(sort, cursorKeys) : undefined,
+    hasCursor ? buildAfterCursorSql(sort) : undefined,
   );
-  // The filters apply outside the limited subquery, so they never affect the plan.
-  // `limit 1` makes the join a primary-key lookup whatever the estimates are.
-  const scannedItems = sql`(
-      select *, row_number() over (order by ${order} rows unbounded preceding) as scan_index
-      from ${itemGroups} where ${isScanned} order by ${order} limit ${scanLimit}
-    ) item_groups,
-    lateral (select * from ${items} where ${items.id} = ${itemGroups.itemId} limit 1) items`;
-
-  return definePreparedQuery(statementName, db =>
-    db
-      .select({row: buildListRowSql(sort), isAtScanLimit})
-      .from(scannedItems)
-      .where(
-        and(
-          hasFilters ? or(isAtScanLimit, matchesFilters) : undefined,
-          isAvailableOnly
-            ? or(isAtScanLimit, sql`${availableQty} > 0`)
-            : undefined,
-        ),
-      )
-      .orderBy(
-        sql`${order} limit ${buildOpaqueParameter('rowLimit', 'integer')}`,
-      ),
-  );
+  return sql`from ${itemGroups} where ${isScanned} order by ${buildOrderSql(sort)}`;
 }
 
-const statementsByName = new Map<string, ScanStatement>();
+const selectScannedRows = definePreparedVariants(
+  'scan_items',
+  (db, {sort, hasCursor, hasFilters, isAvailableOnly}: ScanVariant) => {
+    const scanClauses = buildScanClauses(sort, hasCursor);
+    const row: SQL<ItemListRow | null> = buildListRowSql(sort);
+    const matches = db
+      .select({row})
+      .from(
+        sql`(select * ${scanClauses} limit ${scanLimit}) item_groups, ${lateralItem}`,
+      )
+      .where(
+        and(
+          hasFilters ? matchesFilters : undefined,
+          isAvailableOnly ? isAvailable : undefined,
+        ),
+      )
+      .orderBy(buildPageOrderSql(sort));
+    // One null row if any row is left unscanned. A full page ends the statement before this runs.
+    const remainder = db
+      .select({row: sql<ItemListRow | null>`null`})
+      .from(sql`(select ${scanClauses} offset ${scanLimit} limit 1) unscanned`);
+    return hasFilters
+      ? matches.unionAll(remainder).limit(sql.placeholder('rowLimit'))
+      : matches;
+  },
+);
 
 export function hasIndexedFilters(search: ItemSearch): boolean {
   return (
@@ -99,30 +86,41 @@ export async function scanItemRows(
   search: ItemSearch,
   maxScannedRows: number | null,
 ): Promise<{rows: ItemListRow[]; isComplete: boolean}> {
-  const shape: ScanShape = {
-    sort: search.sort,
-    hasCursor: search.cursorKeys.length > 0,
-    hasFilters: hasIndexedFilters(search),
-    isAvailableOnly: search.isAvailableOnly,
-  };
-  const statementName = `scan_items_${Object.values(shape).join('_')}`;
-  const executeScan =
-    statementsByName.get(statementName) ??
-    defineScanStatement(statementName, shape);
-  statementsByName.set(statementName, executeScan);
+  const results = await selectScannedRows(
+    db,
+    {
+      sort: search.sort,
+      hasCursor: search.cursorKeys.length > 0,
+      hasFilters: hasIndexedFilters(search),
+      isAvailableOnly: search.isAvailableOnly,
+    },
+    {maxScannedRows, ...buildSearchParameters(search)},
+  );
+  const rows = results.map(({row}) => row).filter(row => row !== null);
+  return {rows, isComplete: rows.length === results.length};
+}
 
-  const [cursorKey0, cursorKey1, cursorKey2] = search.cursorKeys;
-  const results = await executeScan(db, {
-    ...search,
-    cursorKey0,
-    cursorKey1,
-    cursorKey2,
+const selectSampledNames = definePreparedQuery('sample_item_names', db =>
+  db
+    .select({sortName: sql<string>`sort_name`})
+    .from(
+      sql`(select * ${buildScanClauses('popular', false)} limit ${scanLimit}) item_groups`,
+    )
+    .where(
+      and(matchesFilters, sql`(${buildAfterCursorSql('name')}) is not false`),
+    )
+    .orderBy(itemGroups.sortName),
+);
+
+/** For a search in name order: the ordered sort names of its matches among the maxScannedRows most popular items. */
+export async function sampleMatchingNames(
+  db: Database,
+  search: ItemSearch,
+  maxScannedRows: number,
+): Promise<string[]> {
+  const rows = await selectSampledNames(db, {
     maxScannedRows,
-    patterns: search.keywords.map(buildSubstringPattern),
+    ...buildSearchParameters(search),
   });
-  // The row at the limit is returned whether it matches or not.
-  return {
-    rows: results.filter(result => !result.isAtScanLimit).map(({row}) => row),
-    isComplete: !results.at(-1)?.isAtScanLimit,
-  };
+  return rows.map(({sortName}) => sortName);
 }

@@ -73,6 +73,23 @@ export const items = pgTable(
 const isListed = sql`not is_archived`;
 const hasFolder = sql`folder_id is not null`;
 
+export const MAX_NAME_PREFIX_LENGTH = 6;
+const namePrefixLexemes = Array.from(
+  {length: MAX_NAME_PREFIX_LENGTH},
+  (_, lastIndex) => `'^' || left(sort_name, ${lastIndex + 1})`,
+);
+
+/**
+ * The group and the prefixes of the name. A tsvector, because only a tsquery
+ * can exclude rows within a GIN index.
+ */
+export const namePrefixVector = sql.raw(
+  `array_to_tsvector(array[group_id::text, ${namePrefixLexemes.join(', ')}])`,
+);
+export const searchTokenArray = sql`string_to_array(search_tokens, ' ')`;
+/** An array, so that a search's condition matches no B-tree. */
+export const scopeIdArray = sql`(array[group_id, folder_id])`;
+
 /**
  * One row for each group that lists an item, the owner group included. The
  * columns after folderId are copies that let one index serve a group's page.
@@ -140,11 +157,11 @@ export const itemGroups = pgTable(
       .using(
         'gin',
         // GIN tests its columns in order, and an absent token ends the scan soonest.
-        sql`string_to_array(search_tokens, ' ')`,
+        searchTokenArray,
         table.hashtags,
         table.searchText.op('gin_trgm_ops'),
-        // As an array, so that a search's condition matches no B-tree.
-        sql`(array[group_id, folder_id])`,
+        scopeIdArray,
+        namePrefixVector,
       )
       // Every search reads the whole pending list, whose default limit is 4096 kB.
       .with({gin_pending_list_limit: 512})

@@ -1,0 +1,2 @@
+DROP INDEX "item_groups_search";--> statement-breakpoint
+CREATE INDEX "item_groups_search" ON "item_groups" USING gin (string_to_array(search_tokens, ' '),"hashtags","search_text" gin_trgm_ops,(array[group_id, folder_id]),array_to_tsvector(array[group_id::text, '^' || left(sort_name, 1), '^' || left(sort_name, 2), '^' || left(sort_name, 3), '^' || left(sort_name, 4), '^' || left(sort_name, 5), '^' || left(sort_name, 6)])) WITH (gin_pending_list_limit=512) WHERE not is_archived;
