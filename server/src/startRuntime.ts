@@ -4,6 +4,7 @@ import type {Gateways, ServiceContext} from './core/context';
 import {createSecrets} from './core/secrets';
 import {createDatabase, createPool} from './database/connection';
 import {applyMigrations} from './database/migrations';
+import {pipelineOptions} from './database/pipelining';
 import {createQueueOptions, QUEUE_CONCURRENCY, startQueue} from './jobs/queue';
 import {startScheduler, type Scheduler} from './jobs/scheduler';
 import {modules} from './modules';
@@ -25,6 +26,7 @@ export async function startRuntime(
     config.databaseUrl,
     config.databasePoolSize,
     logger,
+    pipelineOptions,
   );
   const queuePool = createPool(config.databaseUrl, QUEUE_CONCURRENCY, logger);
   const queueOptions = createQueueOptions(queuePool, logger);

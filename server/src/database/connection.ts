@@ -23,6 +23,7 @@ export function createPool(
   connectionString: string,
   poolSize: number,
   logger: Logger,
+  extraOptions: pg.PoolConfig = {},
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
@@ -34,6 +35,7 @@ export function createPool(
     // JIT compilation takes longer than any of these queries runs.
     options: '-c jit=off',
     keepAlive: true,
+    ...extraOptions,
   });
   // A dropped connection emits on the client and, when idle, on the pool too.
   // Either event would terminate the process if it had no listener.

@@ -11,7 +11,7 @@ interface PreparableQuery<Result> {
   prepare(name: string): PreparedStatement<Result>;
 }
 
-type PreparedQuery<Result> = (
+export type PreparedQuery<Result> = (
   db: Database,
   parameters: Parameters,
 ) => Promise<Result>;

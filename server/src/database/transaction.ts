@@ -2,6 +2,7 @@ import pg from 'pg';
 import type {ServiceContext} from '../core/context';
 import {unwrapError} from '../core/logger';
 import {createDatabase, getSqlState, type Database} from './connection';
+import {runWithPipelinedWrites} from './pipelining';
 
 const DEADLOCK_DETECTED = '40P01';
 const MAX_ATTEMPT_COUNT = 3;
@@ -19,7 +20,7 @@ async function attemptTransaction<Result>(
   let isBroken = false;
   try {
     await client.query('begin');
-    const result = await operation(db);
+    const result = await runWithPipelinedWrites(db, operation);
     const {command} = await client.query('commit');
     if (command !== 'COMMIT') {
       throw new Error(

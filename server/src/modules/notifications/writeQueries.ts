@@ -1,6 +1,7 @@
 import type {NotificationKind, WaitlistEntry} from '@lendcrate/domain';
 import {and, eq, inArray, lt, lte, not, sql} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
+import {pipelineWrite} from '../../database/pipelining';
 import {definePreparedQuery} from '../../database/preparedQuery';
 import {notifications} from './tables';
 
@@ -15,9 +16,8 @@ export interface NotificationRequest {
 }
 
 /** requests is a JSON array of NotificationRequest. actorId is never a recipient. The select list follows the table's column order. */
-export const insertNotifications = definePreparedQuery(
-  'insert_notifications',
-  db =>
+export const insertNotifications = pipelineWrite(
+  definePreparedQuery('insert_notifications', db =>
     db.insert(notifications).select(sql`
     select gen_random_uuid(), recipient.id, request.kind, ${sql.placeholder('actorId')}::uuid, recipient.group_id,
       request."reservationId", request."messageId", request."waitlistEntry", false, false, ${sql.placeholder('now')}::timestamptz
@@ -34,6 +34,7 @@ export const insertNotifications = definePreparedQuery(
       where id is not null and id is distinct from ${sql.placeholder('actorId')}::uuid
       order by id, group_id nulls first
     ) recipient`),
+  ),
 );
 
 /** Ordered by recipient, so that a batch boundary splits at most one recipient's email. */

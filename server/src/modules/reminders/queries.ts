@@ -1,16 +1,19 @@
 import type {ReminderKind} from '@lendcrate/domain';
 import {and, asc, eq, inArray, lte, ne, not, sql} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
+import {pipelineWrite} from '../../database/pipelining';
 import {definePreparedQuery} from '../../database/preparedQuery';
 import {items} from '../items/tables';
 import {reservations, type ReservationRow} from '../reservations/tables';
 import {reminders} from './tables';
 
 /** kinds and sendTimes are parallel arrays. The select list follows the table's column order. */
-export const insertReminders = definePreparedQuery('insert_reminders', db =>
-  db.insert(reminders).select(sql`
+export const insertReminders = pipelineWrite(
+  definePreparedQuery('insert_reminders', db =>
+    db.insert(reminders).select(sql`
     select gen_random_uuid(), ${sql.placeholder('reservationId')}::uuid, kind, send_at, false
     from unnest(${sql.placeholder('kinds')}::text[], ${sql.placeholder('sendTimes')}::timestamptz[]) as planned(kind, send_at)`),
+  ),
 );
 
 export async function deleteReminders(

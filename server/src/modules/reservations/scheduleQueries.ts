@@ -7,6 +7,7 @@ import {
 } from '@lendcrate/domain';
 import {eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
+import {buildJsonRowSql} from '../../database/jsonRow';
 import {definePreparedQuery} from '../../database/preparedQuery';
 import {groups} from '../groups/tables';
 import {blockedRanges, itemGroups, items} from '../items/tables';
@@ -86,7 +87,7 @@ const upcomingInWindow = sql`${buildStatusSql(UPCOMING_STATUSES)}
 const selectSchedule = definePreparedQuery('select_item_schedule', db =>
   db
     .select({
-      item: lendingItemColumns,
+      item: buildJsonRowSql(lendingItemColumns),
       groupNamesById: sql<Record<string, string>>`(
         select coalesce(json_object_agg(listing_group.id, listing_group.name), '{}')
         from ${itemGroups} join ${groups} listing_group on listing_group.id = ${itemGroups.groupId}

@@ -75,12 +75,11 @@ export async function lockSchedule(
   itemId: string,
   window: Interval,
 ): Promise<LockedSchedule> {
-  const isBorrowerActive = await lockBorrowerAndItem(
-    context.db,
-    borrower,
-    itemId,
-  );
-  const schedule = await loadSchedule(context, itemId, window);
+  // The statements are pipelined in this order, and the second starts when the first has ended.
+  const [isBorrowerActive, schedule] = await Promise.all([
+    lockBorrowerAndItem(context.db, borrower, itemId),
+    loadSchedule(context, itemId, window),
+  ]);
   const groupName = schedule.groupNamesById[borrower.groupId];
   if (
     !isBorrowerActive ||

@@ -1,6 +1,7 @@
 import {requireFound, type Interval} from '@lendcrate/domain';
-import {eq, sql} from 'drizzle-orm';
+import {eq, getTableColumns, sql} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
+import {buildJsonRowSql} from '../../database/jsonRow';
 import {definePreparedQuery} from '../../database/preparedQuery';
 import {
   reservations,
@@ -34,7 +35,7 @@ const insertRow = definePreparedQuery('insert_reservation', db =>
       paymentDeadline: sql`${sql.placeholder('paymentDeadline')}`,
       pickedUpAt: sql`${sql.placeholder('pickedUpAt')}`,
     })
-    .returning(),
+    .returning({reservation: buildJsonRowSql(getTableColumns(reservations))}),
 );
 
 export async function insertReservation(
@@ -42,7 +43,7 @@ export async function insertReservation(
   values: NewReservationRow,
 ): Promise<ReservationRow> {
   const [row] = await insertRow(db, values);
-  return requireFound(row, `itemId ${values.itemId}`);
+  return requireFound(row?.reservation, `itemId ${values.itemId}`);
 }
 
 export async function updateReservation(
