@@ -13,7 +13,12 @@ export function convertToLocalPeriod(period: Period): LocalPeriod {
         startTime: period.startTime,
         endTime: period.endTime,
       }
-    : {...period, startTime: null, endTime: null};
+    : {
+        startDate: period.startDate,
+        endDate: period.endDate,
+        startTime: null,
+        endTime: null,
+      };
 }
 
 export function convertToPeriod({

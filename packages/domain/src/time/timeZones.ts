@@ -4,19 +4,22 @@ import {addDays, MINUTE_MS, SLOT_MINUTES} from './calendarDates';
 const MAX_CACHE_ENTRIES = 20_000;
 
 /** Temporal conversions are slow, and requests repeat the same few hundred dates. */
-function memoizeConversion<Args extends (string | number)[], Result>(
-  convert: (...args: Args) => Result,
-): (...args: Args) => Result {
-  const cache = new Map<string, Result>();
-  return (...args) => {
-    const key = args.join(' ');
-    let result = cache.get(key);
+function memoizeConversion<Input, Result>(
+  convert: (input: Input, timeZone: string) => Result,
+): (input: Input, timeZone: string) => Result {
+  const cachesByTimeZone = new Map<string, Map<Input, Result>>();
+  let entryCount = 0;
+  return (input, timeZone) => {
+    let result = cachesByTimeZone.get(timeZone)?.get(input);
     if (result === undefined) {
-      if (cache.size >= MAX_CACHE_ENTRIES) {
-        cache.clear();
+      if (entryCount >= MAX_CACHE_ENTRIES) {
+        cachesByTimeZone.clear();
+        entryCount = 0;
       }
-      result = convert(...args);
-      cache.set(key, result);
+      result = convert(input, timeZone);
+      const cache = cachesByTimeZone.get(timeZone) ?? new Map<Input, Result>();
+      cachesByTimeZone.set(timeZone, cache.set(input, result));
+      entryCount++;
     }
     return result;
   };

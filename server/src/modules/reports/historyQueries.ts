@@ -1,6 +1,7 @@
 import type {ReservationStatus} from '@lendcrate/domain';
 import {and, asc, eq, ne, sql} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
+import {buildJsonRowSql} from '../../database/jsonRow';
 import {buildActorNameSql} from '../auth/actorName';
 import {items} from '../items/tables';
 import {reservations, type ReservationRow} from '../reservations/tables';
@@ -30,24 +31,28 @@ const historyColumns = {
   sortAt: reservations.sortAt,
 };
 
-export interface HistoryRow {
-  reservation: Pick<ReservationRow, keyof typeof historyColumns>;
+export interface HistoryRow extends Pick<
+  ReservationRow,
+  keyof typeof historyColumns
+> {
   itemName: string;
   borrowerName: string;
 }
 
-export function selectHistoryBatch(
+const historyRow = buildJsonRowSql({
+  ...historyColumns,
+  itemName: items.name,
+  borrowerName: buildActorNameSql(reservations.borrowerId),
+});
+
+export async function selectHistoryBatch(
   db: Database,
   {groupId, status, isShared}: HistorySection,
-  after: HistoryRow['reservation'] | undefined,
+  after: HistoryRow | undefined,
   limit: number,
 ): Promise<HistoryRow[]> {
-  return db
-    .select({
-      reservation: historyColumns,
-      itemName: items.name,
-      borrowerName: buildActorNameSql(reservations.borrowerId),
-    })
+  const results = await db
+    .select({row: historyRow})
     .from(reservations)
     .innerJoin(items, eq(items.id, reservations.itemId))
     .where(
@@ -65,4 +70,5 @@ export function selectHistoryBatch(
     )
     .orderBy(asc(reservations.sortAt), asc(reservations.id))
     .limit(limit);
+  return results.map(({row}) => row);
 }

@@ -1,12 +1,18 @@
+import {setImmediate} from 'node:timers/promises';
 import {
   formatMajorUnits,
   OPEN_STATUSES,
   RESERVATION_STATUSES,
 } from '@lendcrate/domain';
 import type {ServiceContext} from '../../core/context';
+import type {Database} from '../../database/connection';
 import type {CsvDownload, CsvRow} from '../../http/csvResponse';
 import {getLocalPeriod} from '../reservations/service';
-import {selectHistoryBatch, type HistoryRow} from './historyQueries';
+import {
+  selectHistoryBatch,
+  type HistoryRow,
+  type HistorySection,
+} from './historyQueries';
 
 const BATCH_SIZE = 1000;
 const HEADERS = [
@@ -27,40 +33,43 @@ const HEADERS = [
   'conditionNote',
 ];
 
-function convertHistoryRow({
-  reservation,
-  itemName,
-  borrowerName,
-}: HistoryRow): CsvRow {
-  const {startDate, endDate, startTime, endTime} = getLocalPeriod(reservation);
-  const {
-    id,
-    qty,
-    status,
-    pickedUpAt,
-    returnedAt,
-    cancelReason,
-    fee,
-    currency,
-    conditionNote,
-  } = reservation;
+function convertHistoryRow(row: HistoryRow): CsvRow {
+  const {startDate, endDate, startTime, endTime} = getLocalPeriod(row);
   return [
-    id,
-    itemName,
-    borrowerName,
-    qty,
-    status,
+    row.id,
+    row.itemName,
+    row.borrowerName,
+    row.qty,
+    row.status,
     startDate,
     endDate,
     startTime,
     endTime,
-    pickedUpAt?.toISOString() ?? null,
-    returnedAt?.toISOString() ?? null,
-    cancelReason,
-    formatMajorUnits(fee, currency),
-    currency,
-    conditionNote,
+    row.pickedUpAt?.toISOString() ?? null,
+    row.returnedAt?.toISOString() ?? null,
+    row.cancelReason,
+    formatMajorUnits(row.fee, row.currency),
+    row.currency,
+    row.conditionNote,
   ];
+}
+
+/** Requests each batch before it yields the previous one, so PostgreSQL reads while Node formats. */
+async function* readSection(
+  db: Database,
+  section: HistorySection,
+): AsyncGenerator<HistoryRow[]> {
+  let rows = await selectHistoryBatch(db, section, undefined, BATCH_SIZE);
+  while (rows.length === BATCH_SIZE) {
+    const nextRows = selectHistoryBatch(db, section, rows.at(-1), BATCH_SIZE);
+    // A cancelled download never awaits it.
+    nextRows.catch(() => {});
+    // The pool sends the statement in a later tick.
+    await setImmediate();
+    yield rows;
+    rows = await nextRows;
+  }
+  yield rows;
 }
 
 /** Reads statuses in lifecycle order, so a reservation that advances during the download is met again, and skipped. */
@@ -73,21 +82,14 @@ async function* generateBatches(
     [false, true].map(isShared => ({groupId, status, isShared})),
   );
   for (const section of sections) {
-    let rows: HistoryRow[] = [];
-    do {
-      rows = await selectHistoryBatch(
-        db,
-        section,
-        rows.at(-1)?.reservation,
-        BATCH_SIZE,
-      );
+    for await (const rows of readSection(db, section)) {
       yield rows
-        .filter(({reservation}) => !exportedOpenIds.has(reservation.id))
+        .filter(({id}) => !exportedOpenIds.has(id))
         .map(convertHistoryRow);
       if (OPEN_STATUSES.includes(section.status)) {
-        rows.forEach(({reservation}) => exportedOpenIds.add(reservation.id));
+        rows.forEach(({id}) => exportedOpenIds.add(id));
       }
-    } while (rows.length === BATCH_SIZE);
+    }
   }
 }
 

@@ -82,3 +82,24 @@ it("exports a shared item's loans to the owner group, and only its own to the ot
   expect(await fetchHistory(otherGroup)).toMatchObject([sharedRow]);
   expect((await fetchReport(otherGroup)).mostBorrowed).toEqual([]);
 });
+
+it('exports each of 2,500 loans with equal sort times once', async () => {
+  const {group, createLoan} = await createLendingFixture(server);
+  const loan = await createLoan();
+  const copiedColumns = `item_id, group_id, owner_group_id, borrower_id, qty, start_at, end_at,
+    grace_start_at, grace_end_at, is_hourly, time_zone, fee, currency, created_at`;
+  const returnedAt = '2027-03-02T10:20:30.457Z';
+  const copies = await server.queryRows(
+    `insert into reservations (${copiedColumns}, status, returned_at, closed_at)
+    select ${copiedColumns}, 'returned', $2, $2 from reservations, generate_series(1, 2500) where id = $1
+    returning id`,
+    [loan.id, returnedAt],
+  );
+
+  const [firstRow, ...returnedRows] = await fetchHistory(group);
+  expect(firstRow.id).toBe(loan.id);
+  expect(returnedRows.map(({id}) => id)).toEqual(
+    copies.map(({id}) => id).sort(),
+  );
+  expect(returnedRows.at(-1)).toMatchObject({returnedAt, pickedUpAt: ''});
+});

@@ -5,9 +5,9 @@ import {
   type LendableItem,
   type ReservedInterval,
 } from '@lendcrate/domain';
-import {eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {eq, sql, type Column, type SQL} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildJsonRowSql} from '../../database/jsonRow';
+import {buildEpochMsSql, buildJsonRowSql} from '../../database/jsonRow';
 import {definePreparedQuery} from '../../database/preparedQuery';
 import {groups} from '../groups/tables';
 import {blockedRanges, itemGroups, items} from '../items/tables';
@@ -57,8 +57,8 @@ export interface ScheduleRow {
   blockedRanges: Interval[];
 }
 
-function buildIntervalSql(start: SQLWrapper, end: SQLWrapper): SQL {
-  return sql`(date_part('epoch', ${start}) * 1000)::bigint as start, (date_part('epoch', ${end}) * 1000)::bigint as "end"`;
+function buildIntervalSql(start: Column, end: Column): SQL {
+  return sql`${buildEpochMsSql(start)} as start, ${buildEpochMsSql(end)} as "end"`;
 }
 
 function buildJsonArraySql<Row>(query: SQL): SQL<Row[]> {
