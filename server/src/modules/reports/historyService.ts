@@ -72,13 +72,17 @@ async function* readSection(
   yield rows;
 }
 
-/** Reads statuses in lifecycle order, so a reservation that advances during the download is met again, and skipped. */
+/**
+ * Reads statuses in lifecycle order, so a reservation that advances during the download is
+ * met again, and skipped. The open statuses are read twice, because a rejected return and an
+ * extended overdue loan move backwards.
+ */
 async function* generateBatches(
   {db}: ServiceContext,
   groupId: string,
 ): AsyncGenerator<CsvRow[]> {
   const exportedOpenIds = new Set<string>();
-  const sections = RESERVATION_STATUSES.flatMap(status =>
+  const sections = [...OPEN_STATUSES, ...RESERVATION_STATUSES].flatMap(status =>
     [false, true].map(isShared => ({groupId, status, isShared})),
   );
   for (const section of sections) {

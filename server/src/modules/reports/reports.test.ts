@@ -5,6 +5,7 @@ import {
   createLendingFixture,
 } from '../../../../test/support/lending';
 import {useTestServer} from '../../../../test/support/useTestServer';
+import {exportLoanHistory} from './historyService';
 
 const server = useTestServer();
 
@@ -102,4 +103,26 @@ it('exports each of 2,500 loans with equal sort times once', async () => {
     copies.map(({id}) => id).sort(),
   );
   expect(returnedRows.at(-1)).toMatchObject({returnedAt, pickedUpAt: ''});
+});
+
+it('exports a loan whose return is rejected during the download', async () => {
+  const {admin, group, createLoan, requestAction} = await createLendingFixture(
+    server,
+    {stock: 2, userReturn: false},
+  );
+  const [heldLoan, rejectedLoan] = [await createLoan(), await createLoan()];
+  await requestAction(rejectedLoan, 'return');
+
+  const exportedIds = [];
+  for await (const rows of exportLoanHistory(server.context, group.id)
+    .batches) {
+    exportedIds.push(...rows.map(([id]) => id));
+    if (rows.some(([id]) => id === heldLoan.id)) {
+      expect(
+        (await admin.post(`/reservations/${rejectedLoan.id}/reject`)).body
+          .status,
+      ).toBe('on_loan');
+    }
+  }
+  expect(exportedIds).toEqual([heldLoan.id, rejectedLoan.id]);
 });
