@@ -1,4 +1,6 @@
 import {expect, it} from 'vitest';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {countStatuses, raceBehindRowLock} from '../../../../test/support/races';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();
@@ -31,4 +33,41 @@ it('anonymises a deleted account and ends its sessions and memberships', async (
       [member.userId],
     ),
   ).toEqual([{auth_subject: null, display_name: ''}]);
+});
+
+it('refuses the writes that were authenticated before a concurrent deletion of their account', async () => {
+  const {group, member, item} = await createLendingFixture(server);
+  let writes;
+  // The deletion has locked the user by the time it waits for the group.
+  const [deletion] = await raceBehindRowLock(
+    server,
+    'groups',
+    group.id,
+    [() => member.delete('/me')],
+    async () => {
+      writes = [
+        member.patch('/me', {displayName: 'Mina'}),
+        member.put(`/items/${item.id}/like`),
+        member.post(`/items/${item.id}/comments`, {
+          groupId: group.id,
+          text: 'Good',
+        }),
+        member.post('/calendar-feed'),
+      ];
+      await expect
+        .poll(
+          () =>
+            server.queryRows(
+              "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+            ),
+          {timeout: 10_000},
+        )
+        .toHaveLength(writes.length + 1);
+    },
+  );
+
+  expect(deletion.status).toBe(204);
+  expect(countStatuses(await Promise.all(writes))).toEqual({
+    401: writes.length,
+  });
 });

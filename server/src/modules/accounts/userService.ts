@@ -32,13 +32,12 @@ export async function createUser(
   return user;
 }
 
-/** Blocks the account's deletion until the transaction ends; throws 401 if it is already deleted. */
+/** Blocks the account's deletion until the transaction ends; throws 401 if it is already deleted. userId is null for a card. */
 export async function lockActiveUser(
   {db}: ServiceContext,
-  userId: string,
+  userId: string | null,
 ): Promise<void> {
-  const user = await queries.lockUserRow(db, userId);
-  if (!user?.authSubject) {
+  if (userId && !(await queries.lockUserRow(db, userId))?.authSubject) {
     throw new DomainError('unauthenticated', `userId ${userId} is deleted`);
   }
 }
@@ -54,12 +53,13 @@ export function getProfile({
 }
 
 export async function updateProfile(
-  {db}: ServiceContext,
+  context: ServiceContext,
   caller: AccountCaller,
   update: ProfileUpdate,
 ): Promise<Profile> {
   if (Object.keys(update).length > 0) {
-    await queries.updateUser(db, caller.userId, update);
+    await lockActiveUser(context, caller.userId);
+    await queries.updateUser(context.db, caller.userId, update);
   }
   return getProfile({...caller, ...update});
 }

@@ -7,6 +7,7 @@ import {
 import {ICalCalendar, ICalEventTransparency} from 'ical-generator';
 import type {ServiceContext} from '../../core/context';
 import {generateToken, hashToken} from '../../core/secrets';
+import {lockActiveUser} from '../accounts/userService';
 import {getLocalPeriod} from '../reservations/service';
 import * as queries from './queries';
 
@@ -35,6 +36,7 @@ export async function createCalendarFeed(
   context: ServiceContext,
   userId: string,
 ): Promise<CalendarFeed> {
+  await lockActiveUser(context, userId);
   const token = generateToken();
   await queries.upsertFeed(context.db, {
     userId,

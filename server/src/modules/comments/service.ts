@@ -13,6 +13,7 @@ import {
 } from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
 import {buildPage} from '../../database/pagination';
+import {lockActiveUser} from '../accounts/userService';
 import {requireItemAccess} from '../items/access';
 import {requireFeedbackAccess} from '../posts/feedbackAccess';
 import {
@@ -54,6 +55,7 @@ export async function createComment(
   input: CommentInput,
 ): Promise<Comment> {
   await requireItemAccess(context, caller, itemId, {groupId: input.groupId});
+  await lockActiveUser(context, caller.userId);
   const comment = {
     id: randomUUID(),
     itemId,

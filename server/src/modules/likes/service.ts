@@ -2,6 +2,7 @@ import type {FavouriteItem, Page, PageQuery} from '@lendcrate/domain';
 import {requireGroupPermission, type Caller} from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
 import {buildPage} from '../../database/pagination';
+import {lockActiveUser} from '../accounts/userService';
 import {requireItemAccess} from '../items/access';
 import {adjustLikeCounts} from '../items/itemGroupService';
 import {convertItemSummary} from '../items/summaries';
@@ -31,6 +32,7 @@ export async function setItemLiked(
   });
   requireGroupPermission(caller, groupId, 'like');
   const userId = caller.actorId;
+  await lockActiveUser(context, userId);
   if (!isLiked) {
     await removeLikes(context, userId, itemId);
   } else if (

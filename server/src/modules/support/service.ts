@@ -13,9 +13,7 @@ export async function createTicket(
   caller: Caller,
   {subject, body, imageUrl}: SupportTicketInput,
 ): Promise<SupportTicket> {
-  if (caller.userId) {
-    await lockActiveUser(context, caller.userId);
-  }
+  await lockActiveUser(context, caller.userId);
   const [uploadId = null] = await referenceUploads(context, {
     urls: imageUrl ? [imageUrl] : [],
     purpose: 'support',
