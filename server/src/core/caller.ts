@@ -14,7 +14,6 @@ export interface CallerMembership {
 
 /** Resolved from the access token on every request. */
 export interface Caller {
-  sessionId: string;
   /** userId, or the membership id of a card. */
   actorId: string;
   userId: string | null;

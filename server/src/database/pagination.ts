@@ -3,8 +3,10 @@ import {
   idSchema,
   instantSchema,
   type Page,
+  type PageQuery,
 } from '@lendcrate/domain';
-import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {and, asc, desc, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import type {PgSelect} from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 
 /** Returns the sort keys in cursor, or throws a 422 when they do not match schema. */
@@ -60,4 +62,28 @@ export function buildInstantCursorCondition(
   const [instant, id] = decodeCursor(cursor, instantCursorSchema);
   const operator = direction === 'asc' ? sql`>` : sql`<`;
   return sql`(${instantColumn}, ${idColumn}) ${operator} (${instant}::timestamptz, ${id}::uuid)`;
+}
+
+/** Completes query with condition and one page in (instant, id) order, as the `limit + 1` rows that buildPage takes. */
+export function selectInstantPage<Query extends PgSelect>(
+  query: {$dynamic(): Query},
+  condition: SQL | undefined,
+  {cursor, limit}: PageQuery,
+  [instantColumn, idColumn, direction]: [
+    SQLWrapper,
+    SQLWrapper,
+    'asc' | 'desc',
+  ],
+): Query {
+  const applyDirection = direction === 'asc' ? asc : desc;
+  return query
+    .$dynamic()
+    .where(
+      and(
+        condition,
+        buildInstantCursorCondition(cursor, instantColumn, idColumn, direction),
+      ),
+    )
+    .orderBy(applyDirection(instantColumn), applyDirection(idColumn))
+    .limit(limit + 1);
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {createTextSchema, idSchema, localeSchema} from '../common/fieldSchemas';
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .normalize('NFKC')
   .trim()
@@ -9,7 +9,7 @@ export const emailSchema = z
   .min(1)
   .max(254, {abort: true})
   .check(z.email());
-export const displayNameSchema = createTextSchema(1, 80);
+const displayNameSchema = createTextSchema(1, 80);
 
 export const signUpSchema = z.object({
   email: emailSchema,

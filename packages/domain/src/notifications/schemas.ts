@@ -4,15 +4,11 @@ import {
   idSchema,
   instantSchema,
 } from '../common/fieldSchemas';
-import {waitlistEntrySchema} from '../reservations/responseSchemas';
+import {
+  localPeriodSchema,
+  waitlistEntrySchema,
+} from '../reservations/responseSchemas';
 import {EMAIL_CATEGORIES, NOTIFICATION_KINDS, REMINDER_KINDS} from './kinds';
-
-const periodSchema = waitlistEntrySchema.pick({
-  startDate: true,
-  endDate: true,
-  startTime: true,
-  endTime: true,
-});
 
 export const notificationSchema = z.object({
   id: idSchema,
@@ -21,7 +17,7 @@ export const notificationSchema = z.object({
   /** Set when the recipient was notified as an admin of this group. */
   groupId: idSchema.nullable(),
   waitlistEntry: waitlistEntrySchema.nullable(),
-  period: periodSchema.nullable(),
+  period: localPeriodSchema.nullable(),
   /** Each text is empty where it does not apply to kind. */
   itemName: z.string(),
   groupName: z.string(),
@@ -57,7 +53,7 @@ export const reminderAlertSchema = z.object({
   kind: z.enum(REMINDER_KINDS),
   reservationId: idSchema,
   itemName: z.string(),
-  period: periodSchema,
+  period: localPeriodSchema,
   alertAt: instantSchema,
 });
 export type ReminderAlert = z.output<typeof reminderAlertSchema>;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {idSchema, instantSchema} from '../common/fieldSchemas';
 import {pageQuerySchema} from '../common/pageSchemas';
-import {reminderAlertSchema} from '../notifications/schemas';
+import {localPeriodSchema} from '../reservations/responseSchemas';
 import {AUDIT_ACTIONS, AUDIT_CATEGORIES} from './auditActions';
 
 export const auditQuerySchema = pageQuerySchema.extend({
@@ -16,7 +16,7 @@ const auditDetailsSchema = z
     itemName: z.string(),
     reservationId: idSchema,
     itemCount: z.int(),
-    period: reminderAlertSchema.shape.period,
+    period: localPeriodSchema,
     /** The currency of a price in changedFields. */
     currency: z.string(),
     changedFields: z.record(

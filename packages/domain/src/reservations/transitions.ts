@@ -66,14 +66,23 @@ export function createTransitionError(
   );
 }
 
-/** isOwn is false when an admin takes the item back for the borrower, which needs no confirmation. */
-export function getStatusAfterReturn(settings: {
+interface UserReturnSettings {
   userReturn: boolean | null;
   userReturnDefault: boolean;
-  isOwn: boolean;
-}): ReservationStatus {
-  const effectiveUserReturn = settings.userReturn ?? settings.userReturnDefault;
-  return effectiveUserReturn || !settings.isOwn
+}
+
+export function getEffectiveUserReturn({
+  userReturn,
+  userReturnDefault,
+}: UserReturnSettings): boolean {
+  return userReturn ?? userReturnDefault;
+}
+
+/** isOwn is false when an admin takes the item back for the borrower, which needs no confirmation. */
+export function getStatusAfterReturn(
+  settings: UserReturnSettings & {isOwn: boolean},
+): ReservationStatus {
+  return getEffectiveUserReturn(settings) || !settings.isOwn
     ? 'returned'
     : 'returned_pending';
 }

@@ -7,7 +7,6 @@ import {sessions, sessionTokens, users, type SessionRow} from './tables';
 export const selectCaller = definePreparedQuery('select_caller', db =>
   db
     .select({
-      sessionId: sessions.id,
       actorId: sessions.actorId,
       isCard: sessions.isCard,
       displayName: users.displayName,

@@ -114,7 +114,6 @@ export async function findCaller(
     return null;
   }
   return {
-    sessionId: row.sessionId,
     actorId: row.actorId,
     userId: row.isCard ? null : row.actorId,
     displayName,

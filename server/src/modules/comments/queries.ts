@@ -1,7 +1,7 @@
 import type {FeedbackQuery} from '@lendcrate/domain';
-import {and, desc, eq, getTableColumns} from 'drizzle-orm';
+import {and, eq, getTableColumns} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildInstantCursorCondition} from '../../database/pagination';
+import {selectInstantPage} from '../../database/pagination';
 import {buildActorNameSql} from '../auth/actorName';
 import type {WithAuthorName} from '../posts/postFields';
 import {comments, type CommentRow} from './tables';
@@ -9,28 +9,20 @@ import {comments, type CommentRow} from './tables';
 export function selectCommentPage(
   db: Database,
   itemId: string,
-  {groupId, cursor, limit}: FeedbackQuery,
+  {groupId, ...page}: FeedbackQuery,
 ): Promise<WithAuthorName<CommentRow>[]> {
-  return db
+  const query = db
     .select({
       ...getTableColumns(comments),
       authorName: buildActorNameSql(comments.authorId),
     })
-    .from(comments)
-    .where(
-      and(
-        eq(comments.groupId, groupId),
-        eq(comments.itemId, itemId),
-        buildInstantCursorCondition(
-          cursor,
-          comments.createdAt,
-          comments.id,
-          'desc',
-        ),
-      ),
-    )
-    .orderBy(desc(comments.createdAt), desc(comments.id))
-    .limit(limit + 1);
+    .from(comments);
+  return selectInstantPage(
+    query,
+    and(eq(comments.groupId, groupId), eq(comments.itemId, itemId)),
+    page,
+    [comments.createdAt, comments.id, 'desc'],
+  );
 }
 
 export async function lockComment(

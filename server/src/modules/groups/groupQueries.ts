@@ -1,7 +1,7 @@
 import type {PageQuery} from '@lendcrate/domain';
-import {and, asc, eq, isNull, not, sql} from 'drizzle-orm';
+import {and, eq, isNull, not, sql} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildInstantCursorCondition} from '../../database/pagination';
+import {selectInstantPage} from '../../database/pagination';
 import {groups, memberships, type GroupRow, type MembershipRow} from './tables';
 
 export type GroupLockStrength = 'update' | 'no key update' | 'key share';
@@ -16,9 +16,9 @@ export interface JoinedGroupRow {
 export function selectJoinedGroups(
   db: Database,
   actorId: string,
-  {cursor, limit, groupId}: PageQuery & {groupId?: string},
+  {groupId, ...page}: PageQuery & {groupId?: string},
 ): Promise<JoinedGroupRow[]> {
-  return db
+  const query = db
     .select({
       group: groups,
       membership: {
@@ -29,22 +29,17 @@ export function selectJoinedGroups(
       memberCount: sql<number>`(select count(*)::int from memberships active where active.group_id = ${groups.id} and not active.revoked)`,
     })
     .from(memberships)
-    .innerJoin(groups, eq(groups.id, memberships.groupId))
-    .where(
-      and(
-        sql`coalesce(${memberships.userId}, ${memberships.id}) = ${actorId}`,
-        not(memberships.revoked),
-        groupId ? eq(groups.id, groupId) : undefined,
-        buildInstantCursorCondition(
-          cursor,
-          memberships.createdAt,
-          memberships.id,
-          'asc',
-        ),
-      ),
-    )
-    .orderBy(asc(memberships.createdAt), asc(memberships.id))
-    .limit(limit + 1);
+    .innerJoin(groups, eq(groups.id, memberships.groupId));
+  return selectInstantPage(
+    query,
+    and(
+      sql`coalesce(${memberships.userId}, ${memberships.id}) = ${actorId}`,
+      not(memberships.revoked),
+      groupId ? eq(groups.id, groupId) : undefined,
+    ),
+    page,
+    [memberships.createdAt, memberships.id, 'asc'],
+  );
 }
 
 export async function selectGroup(

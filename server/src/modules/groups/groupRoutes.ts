@@ -1,16 +1,19 @@
 import {
   createPageSchema,
+  dateSchema,
   groupInputSchema,
   groupSchema,
   groupUpdateSchema,
   idParamsSchema,
   pageQuerySchema,
 } from '@lendcrate/domain';
+import * as z from 'zod';
 import {defineRoute, type Route} from '../../http/defineRoute';
 import {
   createGroup,
   deleteGroup,
   getGroup,
+  getGroupToday,
   listGroups,
   updateGroup,
 } from './groupService';
@@ -45,6 +48,18 @@ export const groupRoutes: Route[] = [
     response: groupSchema,
     getGroupId: ({params}) => params.id,
     handle: ({context, caller, params}) => getGroup(context, caller, params.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/groups/:id/today',
+    summary: "Get the current date in a group's time zone",
+    permission: 'viewGroup',
+    params: idParamsSchema,
+    response: z.object({today: dateSchema}),
+    getGroupId: ({params}) => params.id,
+    handle: async ({context, params}) => ({
+      today: await getGroupToday(context, params.id),
+    }),
   }),
   defineRoute({
     method: 'patch',

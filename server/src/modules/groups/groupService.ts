@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
+  getLocalDate,
   requireFound,
   type Group,
   type GroupInput,
@@ -12,7 +13,7 @@ import type {ServiceContext} from '../../core/context';
 import {publishEvent} from '../../core/events';
 import {buildPage} from '../../database/pagination';
 import * as queries from './groupQueries';
-import {lockGroup} from './groupRowService';
+import {getGroupRow, lockGroup} from './groupRowService';
 import {addUserMembership, revokeAllMemberships} from './membershipService';
 
 function convertGroupRow(
@@ -110,4 +111,13 @@ export async function deleteGroup(
   await queries.updateGroupRow(context.db, groupId, {
     deletedAt: context.clock.now(),
   });
+}
+
+/** The current date in the timeZone of groupId. */
+export async function getGroupToday(
+  context: ServiceContext,
+  groupId: string,
+): Promise<string> {
+  const {timeZone} = await getGroupRow(context, groupId);
+  return getLocalDate(context.clock.now().getTime(), timeZone);
 }

@@ -1,7 +1,7 @@
 import type {PageQuery} from '@lendcrate/domain';
-import {and, desc, eq, gt, lte} from 'drizzle-orm';
+import {and, eq, gt, lte} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildInstantCursorCondition} from '../../database/pagination';
+import {selectInstantPage} from '../../database/pagination';
 import {invitations, type InvitationRow} from './tables';
 
 export async function insertInvitation(
@@ -15,25 +15,15 @@ export function selectOpenInvitations(
   db: Database,
   groupId: string,
   now: Date,
-  {cursor, limit}: PageQuery,
+  page: PageQuery,
 ): Promise<InvitationRow[]> {
-  return db
-    .select()
-    .from(invitations)
-    .where(
-      and(
-        eq(invitations.groupId, groupId),
-        gt(invitations.expiresAt, now),
-        buildInstantCursorCondition(
-          cursor,
-          invitations.expiresAt,
-          invitations.id,
-          'desc',
-        ),
-      ),
-    )
-    .orderBy(desc(invitations.expiresAt), desc(invitations.id))
-    .limit(limit + 1);
+  const query = db.select().from(invitations);
+  return selectInstantPage(
+    query,
+    and(eq(invitations.groupId, groupId), gt(invitations.expiresAt, now)),
+    page,
+    [invitations.expiresAt, invitations.id, 'desc'],
+  );
 }
 
 export async function selectInvitation(

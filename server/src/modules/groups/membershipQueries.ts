@@ -1,7 +1,7 @@
 import type {PageQuery, Role} from '@lendcrate/domain';
 import {and, asc, eq, not, sql, type SQL} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildInstantCursorCondition} from '../../database/pagination';
+import {selectInstantPage} from '../../database/pagination';
 import {users} from '../auth/tables';
 import {memberships, type MembershipRow} from './tables';
 
@@ -55,9 +55,9 @@ export async function countActiveMemberships(
 export function selectMembers(
   db: Database,
   filter: MembershipFilter,
-  {cursor, limit}: PageQuery,
+  page: PageQuery,
 ): Promise<MemberRow[]> {
-  return db
+  const query = db
     .select({
       id: memberships.id,
       userId: memberships.userId,
@@ -66,20 +66,12 @@ export function selectMembers(
       displayName: sql<string>`coalesce(${users.displayName}, ${memberships.cardLabel})`,
     })
     .from(memberships)
-    .leftJoin(users, eq(users.id, memberships.userId))
-    .where(
-      and(
-        buildActiveCondition(filter),
-        buildInstantCursorCondition(
-          cursor,
-          memberships.createdAt,
-          memberships.id,
-          'asc',
-        ),
-      ),
-    )
-    .orderBy(asc(memberships.createdAt), asc(memberships.id))
-    .limit(limit + 1);
+    .leftJoin(users, eq(users.id, memberships.userId));
+  return selectInstantPage(query, buildActiveCondition(filter), page, [
+    memberships.createdAt,
+    memberships.id,
+    'asc',
+  ]);
 }
 
 /** A returning user gets their earlier row back, with the new role. */

@@ -100,7 +100,7 @@ export async function addUserMembership(
   }
 }
 
-export async function getActiveMembership(
+async function getActiveMembership(
   {db}: ServiceContext,
   id: string,
 ): Promise<MembershipRow> {

@@ -1,7 +1,7 @@
 import type {PageQuery} from '@lendcrate/domain';
-import {and, desc, eq, isNotNull, sql} from 'drizzle-orm';
+import {and, eq, isNotNull, sql} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildInstantCursorCondition} from '../../database/pagination';
+import {selectInstantPage} from '../../database/pagination';
 import {summaryColumns, type ItemSummaryRow} from './summaries';
 import {items} from './tables';
 
@@ -9,22 +9,19 @@ import {items} from './tables';
 export function selectArchivedRows(
   db: Database,
   ownerGroupId: string,
-  {cursor, limit}: PageQuery,
+  page: PageQuery,
 ): Promise<(ItemSummaryRow & {archivedAt: Date | null})[]> {
-  return db
+  const query = db
     .select({
       ...summaryColumns,
       availableQty: sql<number>`0`,
       archivedAt: items.archivedAt,
     })
-    .from(items)
-    .where(
-      and(
-        eq(items.ownerGroupId, ownerGroupId),
-        isNotNull(items.archivedAt),
-        buildInstantCursorCondition(cursor, items.archivedAt, items.id, 'desc'),
-      ),
-    )
-    .orderBy(desc(items.archivedAt), desc(items.id))
-    .limit(limit + 1);
+    .from(items);
+  return selectInstantPage(
+    query,
+    and(eq(items.ownerGroupId, ownerGroupId), isNotNull(items.archivedAt)),
+    page,
+    [items.archivedAt, items.id, 'desc'],
+  );
 }

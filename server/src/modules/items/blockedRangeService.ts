@@ -2,7 +2,6 @@ import {
   DomainError,
   getDayInterval,
   getDayPeriod,
-  getLocalDate,
   ITEM_LIMITS,
   createFieldError,
   requireFound,
@@ -11,7 +10,6 @@ import {
   type BlockedRangeInput,
 } from '@lendcrate/domain';
 import type {ServiceContext} from '../../core/context';
-import {getGroupRow} from '../groups/groupRowService';
 import {
   checkReservationConflicts,
   type ItemReduction,
@@ -185,13 +183,4 @@ export async function replaceBlockedRanges(
     await insertRanges(context, item, addedDates);
   }
   return addedDates.map(dates => buildReduction(item, dates));
-}
-
-/** The current date in the timeZone of groupId. */
-export async function getGroupToday(
-  context: ServiceContext,
-  groupId: string,
-): Promise<string> {
-  const {timeZone} = await getGroupRow(context, groupId);
-  return getLocalDate(context.clock.now().getTime(), timeZone);
 }

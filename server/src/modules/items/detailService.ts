@@ -1,5 +1,6 @@
 import {
   convertToIsbn13,
+  getEffectiveUserReturn,
   getLocalDate,
   requireFound,
   type Item,
@@ -46,7 +47,7 @@ async function buildItem(
     hourly: item.hourly,
     allowNonMembers: item.allowNonMembers,
     userReturn: item.userReturn,
-    effectiveUserReturn: item.userReturn ?? item.userReturnDefault,
+    effectiveUserReturn: getEffectiveUserReturn(item),
     timeZone: item.timeZone,
     today: getLocalDate(now.getTime(), item.timeZone),
     qrCode: item.qrCode,

@@ -13,7 +13,7 @@ import {
 } from '@lendcrate/domain';
 import * as z from 'zod';
 import {defineRoute, type Route} from '../../http/defineRoute';
-import {getGroupToday} from './blockedRangeService';
+import {selectFailureLimit} from '../reservations/access';
 import {getItem, getItemByCode, getItemByIsbn} from './detailService';
 import {listArchivedItems, listHashtags, listItems} from './listService';
 
@@ -82,22 +82,9 @@ export const itemReadRoutes: Route[] = [
     permission: 'session',
     params: idParamsSchema,
     query: itemAccessQuerySchema,
-    failureLimit: ({query}) =>
-      query.qrCode === undefined ? undefined : 'typedCodeFailures',
+    failureLimit: ({query}) => selectFailureLimit(query),
     response: itemSchema,
     handle: ({context, caller, params, query}) =>
       getItem(context, caller, params.id, query.qrCode),
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/groups/:id/today',
-    summary: "Get the current date in a group's time zone",
-    permission: 'viewGroup',
-    params: idParamsSchema,
-    response: itemSchema.pick({today: true}),
-    getGroupId: ({params}) => params.id,
-    handle: async ({context, params}) => ({
-      today: await getGroupToday(context, params.id),
-    }),
   }),
 ];

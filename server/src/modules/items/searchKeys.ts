@@ -52,7 +52,7 @@ export function listSearchGrams(text: string): string[] {
   return [...grams];
 }
 
-export const MAX_PAIRED_HASHTAG_COUNT = 8;
+const MAX_PAIRED_HASHTAG_COUNT = 8;
 /** Replaces the pairs of an item that has more than MAX_PAIRED_HASHTAG_COUNT hashtags. */
 export const UNPAIRED_HASHTAGS_TOKEN = '#unpaired';
 

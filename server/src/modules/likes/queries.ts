@@ -1,7 +1,7 @@
 import type {PageQuery} from '@lendcrate/domain';
 import {and, desc, eq, inArray, not} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildInstantCursorCondition} from '../../database/pagination';
+import {selectInstantPage} from '../../database/pagination';
 import {summaryColumns, type ItemSummaryRow} from '../items/summaries';
 import {itemGroups, items} from '../items/tables';
 import {buildAvailableQtySql} from '../reservations/availabilitySql';
@@ -41,8 +41,7 @@ export function selectFavourites(
     userId,
     groupIds,
     now,
-    cursor,
-    limit,
+    ...page
   }: PageQuery & {userId: string; groupIds: string[]; now: Date},
 ): Promise<(ItemSummaryRow & {groupId: string; likedAt: Date})[]> {
   const listing = db
@@ -58,7 +57,7 @@ export function selectFavourites(
     .orderBy(desc(eq(itemGroups.groupId, items.ownerGroupId)))
     .limit(1)
     .as('listing');
-  return db
+  const query = db
     .select({
       ...summaryColumns,
       availableQty: buildAvailableQtySql({now}),
@@ -67,18 +66,10 @@ export function selectFavourites(
     })
     .from(likes)
     .innerJoin(items, eq(items.id, likes.itemId))
-    .crossJoinLateral(listing)
-    .where(
-      and(
-        eq(likes.userId, userId),
-        buildInstantCursorCondition(
-          cursor,
-          likes.createdAt,
-          likes.itemId,
-          'desc',
-        ),
-      ),
-    )
-    .orderBy(desc(likes.createdAt), desc(likes.itemId))
-    .limit(limit + 1);
+    .crossJoinLateral(listing);
+  return selectInstantPage(query, eq(likes.userId, userId), page, [
+    likes.createdAt,
+    likes.itemId,
+    'desc',
+  ]);
 }

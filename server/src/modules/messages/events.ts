@@ -3,7 +3,5 @@ export interface MessageEvents {
   messagePosted: {
     messageId: string;
     reservationId: string;
-    text: string;
-    imageCount: number;
   };
 }

@@ -1,7 +1,7 @@
 import type {PageQuery} from '@lendcrate/domain';
-import {and, desc, eq, getTableColumns} from 'drizzle-orm';
+import {eq, getTableColumns} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildInstantCursorCondition} from '../../database/pagination';
+import {selectInstantPage} from '../../database/pagination';
 import {buildActorNameSql} from '../auth/actorName';
 import type {WithAuthorName} from '../posts/postFields';
 import {messages, type MessageRow} from './tables';
@@ -9,27 +9,20 @@ import {messages, type MessageRow} from './tables';
 export function selectMessagePage(
   db: Database,
   reservationId: string,
-  {cursor, limit}: PageQuery,
+  page: PageQuery,
 ): Promise<WithAuthorName<MessageRow>[]> {
-  return db
+  const query = db
     .select({
       ...getTableColumns(messages),
       authorName: buildActorNameSql(messages.authorId),
     })
-    .from(messages)
-    .where(
-      and(
-        eq(messages.reservationId, reservationId),
-        buildInstantCursorCondition(
-          cursor,
-          messages.createdAt,
-          messages.id,
-          'desc',
-        ),
-      ),
-    )
-    .orderBy(desc(messages.createdAt), desc(messages.id))
-    .limit(limit + 1);
+    .from(messages);
+  return selectInstantPage(
+    query,
+    eq(messages.reservationId, reservationId),
+    page,
+    [messages.createdAt, messages.id, 'desc'],
+  );
 }
 
 export async function insertMessage(

@@ -10,10 +10,7 @@ import {
   type WithAuthorName,
 } from '../posts/postFields';
 import type {ReservationEvents} from '../reservations/events';
-import {
-  getReservationDetails,
-  requireReservationAccess,
-} from '../reservations/service';
+import {getVisibleReservation} from '../reservations/service';
 import {buildSignedUrl, referenceUploads} from '../uploads/service';
 import {insertMessage, selectMessagePage} from './queries';
 import type {MessageRow} from './tables';
@@ -28,15 +25,6 @@ function convertMessage(
     text: row.text,
     imageUrls: row.uploadIds.map(uploadId => buildSignedUrl(context, uploadId)),
   };
-}
-
-async function requireThreadAccess(
-  context: ServiceContext,
-  caller: Caller,
-  reservationId: string,
-): Promise<void> {
-  const {reservation} = await getReservationDetails(context, reservationId);
-  requireReservationAccess(caller, reservation);
 }
 
 async function storeMessage(
@@ -69,7 +57,7 @@ export async function listMessages(
   reservationId: string,
   query: PageQuery,
 ): Promise<Page<Message>> {
-  await requireThreadAccess(context, caller, reservationId);
+  await getVisibleReservation(context, caller, reservationId);
   const rows = await selectMessagePage(context.db, reservationId, query);
   return buildPage(rows, query.limit, getPostSortKeys, row =>
     convertMessage(context, caller, row),
@@ -82,7 +70,7 @@ export async function postMessage(
   reservationId: string,
   content: MessageContent,
 ): Promise<Message> {
-  await requireThreadAccess(context, caller, reservationId);
+  await getVisibleReservation(context, caller, reservationId);
   const message = await storeMessage(
     context,
     reservationId,
@@ -92,8 +80,6 @@ export async function postMessage(
   await publishEvent(context, 'messagePosted', {
     messageId: message.id,
     reservationId,
-    text: message.text,
-    imageCount: message.uploadIds.length,
   });
   return convertMessage(context, caller, {
     ...message,

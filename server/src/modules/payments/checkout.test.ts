@@ -150,7 +150,7 @@ it.each([
   },
 );
 
-it('refunds a payment that arrives after cancellation, when the unit is retaken', async () => {
+it('refunds a payment that arrives after cancellation, when the unit is reserved again', async () => {
   const {
     admin,
     reservation,
@@ -161,12 +161,14 @@ it('refunds a payment that arrives after cancellation, when the unit is retaken'
   } = await createUnpaidFixture(server);
   const event = await payWithoutWebhook(reservation);
   await requestAction(reservation, 'cancel');
-  const retaken = await createReservation(buildDays(10, 11), admin);
-  await server.processor.deliverEvent(await payWithoutWebhook(retaken));
+  const secondReservation = await createReservation(buildDays(10, 11), admin);
+  await server.processor.deliverEvent(
+    await payWithoutWebhook(secondReservation),
+  );
   await server.processor.deliverEvent(event);
   await setTime('09:05:00');
   expect(await getState()).toBe('cancelled, refund succeeded');
-  expect((await fetchReservation(retaken)).status).toBe('reserved');
+  expect((await fetchReservation(secondReservation)).status).toBe('reserved');
   expect(await getProcessorAmounts(server, reservation)).toEqual(REFUNDED);
 });
 

@@ -6,7 +6,7 @@ import {
 } from '@lendcrate/domain';
 import type {ServiceContext} from '../../core/context';
 import {publishEvent, type EventHandlers} from '../../core/events';
-import {selectPayments} from './paymentQueries';
+import {selectPayment} from './paymentQueries';
 import {abandonOnboarding} from './payoutService';
 import {hasUnsettledRefund, insertRefund} from './refundQueries';
 
@@ -28,7 +28,7 @@ export const paymentEventHandlers: EventHandlers = {
     if (action !== 'cancelled' || !reservation.paymentId) {
       return;
     }
-    const [details] = await selectPayments(
+    const details = await selectPayment(
       context.db,
       'reservationId',
       reservation.id,

@@ -16,5 +16,5 @@ export interface PaymentEvents {
   /** An admin started or retried a refund. */
   refundRequested: PaymentEvent;
   /** Also published for a group's first account. context.actorId is the admin who onboarded it. */
-  payoutAccountReplaced: {groupId: string; groupName: string};
+  payoutAccountReplaced: {groupId: string};
 }

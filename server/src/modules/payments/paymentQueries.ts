@@ -3,9 +3,9 @@ import type {
   RefundStatus,
   ReservationStatus,
 } from '@lendcrate/domain';
-import {and, desc, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildInstantCursorCondition} from '../../database/pagination';
+import {selectInstantPage} from '../../database/pagination';
 import {buildActorNameSql} from '../auth/actorName';
 import {items} from '../items/tables';
 import {reservations} from '../reservations/tables';
@@ -31,9 +31,9 @@ export function selectPayments(
   db: Database,
   column: 'id' | 'groupId' | 'reservationId',
   value: string,
-  {cursor, limit}: PageQuery = {limit: 1},
+  page: PageQuery,
 ): Promise<PaymentDetails[]> {
-  return db
+  const query = db
     .select({
       payment: payments,
       refundStatus: refunds.status,
@@ -44,18 +44,19 @@ export function selectPayments(
     .from(payments)
     .innerJoin(reservations, eq(reservations.id, payments.reservationId))
     .innerJoin(items, eq(items.id, reservations.itemId))
-    .leftJoin(refunds, eq(refunds.paymentId, payments.id))
-    .where(
-      and(
-        eq(payments[column], value),
-        buildInstantCursorCondition(
-          cursor,
-          payments.paidAt,
-          payments.id,
-          'desc',
-        ),
-      ),
-    )
-    .orderBy(desc(payments.paidAt), desc(payments.id))
-    .limit(limit + 1);
+    .leftJoin(refunds, eq(refunds.paymentId, payments.id));
+  return selectInstantPage(query, eq(payments[column], value), page, [
+    payments.paidAt,
+    payments.id,
+    'desc',
+  ]);
+}
+
+export async function selectPayment(
+  db: Database,
+  column: 'id' | 'reservationId',
+  value: string,
+): Promise<PaymentDetails | undefined> {
+  const [details] = await selectPayments(db, column, value, {limit: 1});
+  return details;
 }

@@ -10,14 +10,13 @@ import {hasGroupPermission, type Caller} from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
 import {publishEvent} from '../../core/events';
 import {buildPage} from '../../database/pagination';
-import {
-  getReservationDetails,
-  requireManager,
-  requireReservationAccess,
-} from '../reservations/service';
-import type {ReservationRow} from '../reservations/tables';
+import {getVisibleReservation, requireManager} from '../reservations/service';
 import {syncCheckout} from './captureService';
-import {selectPayments, type PaymentDetails} from './paymentQueries';
+import {
+  selectPayment,
+  selectPayments,
+  type PaymentDetails,
+} from './paymentQueries';
 import {insertRefund} from './refundQueries';
 
 function convertPayment(
@@ -49,16 +48,6 @@ function convertPayment(
   };
 }
 
-async function getVisibleReservation(
-  context: ServiceContext,
-  caller: Caller,
-  reservationId: string,
-): Promise<ReservationRow> {
-  const {reservation} = await getReservationDetails(context, reservationId);
-  requireReservationAccess(caller, reservation);
-  return reservation;
-}
-
 export async function listPayments(
   {db}: ServiceContext,
   groupId: string,
@@ -78,12 +67,12 @@ export async function getReservationPayment(
   caller: Caller,
   reservationId: string,
 ): Promise<ReservationPayment> {
-  const reservation = await getVisibleReservation(
+  const {reservation} = await getVisibleReservation(
     context,
     caller,
     reservationId,
   );
-  const [details] = await selectPayments(
+  const details = await selectPayment(
     context.db,
     'reservationId',
     reservationId,
@@ -128,13 +117,13 @@ export async function requestRefund(
   caller: Caller,
   reservationId: string,
 ): Promise<ReservationPayment> {
-  const reservation = await getVisibleReservation(
+  const {reservation, item} = await getVisibleReservation(
     context,
     caller,
     reservationId,
   );
   requireManager(caller, reservation);
-  const [details] = await selectPayments(
+  const details = await selectPayment(
     context.db,
     'reservationId',
     reservationId,
@@ -146,7 +135,6 @@ export async function requestRefund(
     );
   }
   if (await insertRefund(context.db, details.payment.id)) {
-    const {item} = await getReservationDetails(context, reservationId);
     await publishEvent(context, 'refundRequested', {
       payment: details.payment,
       reservation,

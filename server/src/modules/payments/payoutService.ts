@@ -110,7 +110,7 @@ export async function syncAccount(
       await publishEvent(
         {...transaction, actorId: onboarding.startedBy},
         'payoutAccountReplaced',
-        {groupId, groupName: group.name},
+        {groupId},
       );
     }
   });

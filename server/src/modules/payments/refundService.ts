@@ -4,7 +4,7 @@ import {publishEvent} from '../../core/events';
 import {runTransaction} from '../../database/transaction';
 import type {RefundOutcome} from '../../gateways/PaymentGateway';
 import {getReservationDetails} from '../reservations/service';
-import {selectPayments} from './paymentQueries';
+import {selectPayment} from './paymentQueries';
 import {requirePaymentGateway} from './processor';
 import * as queries from './refundQueries';
 import type {PaymentRow, RefundRow} from './tables';
@@ -16,7 +16,7 @@ async function getPayment(
   {db}: ServiceContext,
   paymentId: string,
 ): Promise<PaymentRow> {
-  const [details] = await selectPayments(db, 'id', paymentId);
+  const details = await selectPayment(db, 'id', paymentId);
   return requireFound(details, `paymentId ${paymentId}`).payment;
 }
 

@@ -148,9 +148,9 @@ it.each([
 it('refunds a reservation whose pickup was refused, in the run that cancels it', async () => {
   const {reservation, createReservation, requestAction, getState} =
     await createPaidFixture(server);
-  const earlier = await createReservation(buildDays(1));
-  await submitCheckout(earlier.checkoutUrl);
-  await requestAction(earlier, 'pickup');
+  const earlierReservation = await createReservation(buildDays(1));
+  await submitCheckout(earlierReservation.checkoutUrl);
+  await requestAction(earlierReservation, 'pickup');
   await server.setClock(getTimestamp(10));
   await requestAction(reservation, 'pickup');
   await server.setClock(getTimestamp(12));

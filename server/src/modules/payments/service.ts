@@ -10,8 +10,8 @@ import {runTransaction} from '../../database/transaction';
 import {getGroupRow} from '../groups/groupRowService';
 import {
   getReservationDetails,
+  getVisibleReservation,
   lockReservation,
-  requireReservationAccess,
   type ReservationDetails,
 } from '../reservations/service';
 import {insertCheckout, selectCheckout} from './checkoutQueries';
@@ -105,8 +105,7 @@ export async function startCheckout(
   caller: Caller,
   reservationId: string,
 ): Promise<Checkout> {
-  const details = await getReservationDetails(context, reservationId);
-  requireReservationAccess(caller, details.reservation);
+  const details = await getVisibleReservation(context, caller, reservationId);
   if (details.reservation.borrowerId !== caller.actorId) {
     throw new DomainError(
       'forbidden',

@@ -86,7 +86,7 @@ describe('POST /reservations/:id/block-for-repair', () => {
     const {admin, member, item, createLoan, createReservation, requestAction} =
       await createLendingFixture(server, {userReturn: false});
     const loan = await createLoan({endDate: getDate(2)});
-    const later = await createReservation(buildDays(4));
+    const laterReservation = await createReservation(buildDays(4));
     const requestBlock = (body, client = admin) =>
       requestAction(loan, 'block-for-repair', client, body);
     expect(formatOutcome(await requestBlock())).toBe('409 invalid_transition');
@@ -94,7 +94,7 @@ describe('POST /reservations/:id/block-for-repair', () => {
     expect((await requestBlock({}, member)).status).toBe(403);
     expect((await requestBlock({endDate: getDate(0)})).status).toBe(422);
     expect((await requestBlock()).body.error.details.conflicts).toMatchObject([
-      {reservationId: later.id},
+      {reservationId: laterReservation.id},
     ]);
     expect((await requestBlock({confirmConflicts: true})).body.actions).toEqual(
       ['confirm', 'reject'],

@@ -11,7 +11,7 @@ import {
 } from '@lendcrate/domain';
 import type {Caller} from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
-import {getReservationAccess, requireReservationAccess} from './access';
+import {getReservationAccess} from './access';
 import {
   convertToPeriodColumns,
   convertToReservation,
@@ -23,7 +23,7 @@ import {
   loadSchedule,
   type Schedule,
 } from './scheduleService';
-import {getReservationDetails, saveReservationChange} from './service';
+import {getVisibleReservation, saveReservationChange} from './service';
 import type {ReservationRow} from './tables';
 
 function loadScheduleAfter(
@@ -43,9 +43,8 @@ export async function getExtensionOptions(
   caller: Caller,
   reservationId: string,
 ): Promise<ExtensionOptions> {
-  const details = await getReservationDetails(context, reservationId);
+  const details = await getVisibleReservation(context, caller, reservationId);
   const {reservation} = details;
-  requireReservationAccess(caller, reservation);
   if (
     !convertToReservation(context, caller, details).actions.includes('extend')
   ) {

@@ -9,7 +9,7 @@ import {
   scannedReturnSchema,
 } from '@lendcrate/domain';
 import {defineRoute} from '../../http/defineRoute';
-import {lendItem} from './creationService';
+import {lendItem} from './immediateLoanService';
 import {getLoanSummary, listReservations} from './listService';
 import {returnByCode} from './returnService';
 

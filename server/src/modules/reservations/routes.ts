@@ -14,12 +14,9 @@ import {
 import {defineRoute} from '../../http/defineRoute';
 import {getCheckoutUrl} from '../payments/service';
 import {selectFailureLimit} from './access';
-import {
-  borrowItemNow,
-  createReservation,
-  quoteReservation,
-} from './creationService';
+import {createReservation, quoteReservation} from './creationService';
 import {getExtensionOptions} from './extensionService';
+import {borrowItemNow} from './immediateLoanService';
 import {getLoanSummary, getReservation, listReservations} from './listService';
 
 export const reservationRoutes = [

@@ -3,8 +3,10 @@ import {
   shouldApplyTransition,
   type CancelReason,
 } from '@lendcrate/domain';
+import type {Caller} from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
 import {publishEvent} from '../../core/events';
+import {requireReservationAccess} from './access';
 import type {ReservationChangeAction} from './events';
 import {lockReservedItem} from './lockQueries';
 import {findReservationDetails, type ReservationDetails} from './queries';
@@ -12,7 +14,7 @@ import {listExpiredIds} from './statusQueries';
 import type {NewReservationRow} from './tables';
 import {updateReservation} from './writeQueries';
 
-export {requireManager, requireReservationAccess} from './access';
+export {requireManager} from './access';
 export {getLocalPeriod} from './converters';
 export type {ReservationDetails};
 
@@ -25,6 +27,17 @@ export async function getReservationDetails(
     await findReservationDetails(context.db, reservationId),
     `reservationId ${reservationId}`,
   );
+}
+
+/** Reads without a lock. Throws 404 unless the caller is the borrower or a manager. */
+export async function getVisibleReservation(
+  context: ServiceContext,
+  caller: Caller,
+  reservationId: string,
+): Promise<ReservationDetails> {
+  const details = await getReservationDetails(context, reservationId);
+  requireReservationAccess(caller, details.reservation);
+  return details;
 }
 
 /** Locks the reservation's item until the transaction of context ends. Every change starts here. */

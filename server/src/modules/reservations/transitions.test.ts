@@ -109,12 +109,12 @@ describe('pickup, return and cancel', () => {
   it("moves start on an early pickup, ignoring the reservation's own grace", async () => {
     const {admin, createReservation, requestAction} =
       await createLendingFixture(server, {graceBefore: 1});
-    const earlier = await createReservation(buildDays(2), admin);
+    const earlierReservation = await createReservation(buildDays(2), admin);
     const reservation = await createReservation(buildDays(5, 6));
     expect(
       (await requestAction(reservation, 'pickup')).body.error,
     ).toMatchObject({code: 'pickup_too_early', details: {date: getDate(5)}});
-    await requestAction(earlier, 'cancel', admin);
+    await requestAction(earlierReservation, 'cancel', admin);
     expect((await requestAction(reservation, 'pickup')).body).toMatchObject({
       ...buildDays(1, 6),
       status: 'on_loan',

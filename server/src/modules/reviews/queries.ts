@@ -2,7 +2,6 @@ import type {FeedbackQuery, ReviewSummary} from '@lendcrate/domain';
 import {
   and,
   count,
-  desc,
   eq,
   getTableColumns,
   isNotNull,
@@ -11,7 +10,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildInstantCursorCondition} from '../../database/pagination';
+import {selectInstantPage} from '../../database/pagination';
 import {buildActorNameSql} from '../auth/actorName';
 import type {WithAuthorName} from '../posts/postFields';
 import {reservations} from '../reservations/tables';
@@ -24,27 +23,19 @@ function buildScopeCondition(itemId: string, groupId: string): SQL | undefined {
 export function selectReviewPage(
   db: Database,
   itemId: string,
-  {groupId, cursor, limit}: FeedbackQuery,
+  {groupId, ...page}: FeedbackQuery,
 ): Promise<WithAuthorName<ReviewRow>[]> {
-  return db
+  const query = db
     .select({
       ...getTableColumns(reviews),
       authorName: buildActorNameSql(reviews.authorId),
     })
-    .from(reviews)
-    .where(
-      and(
-        buildScopeCondition(itemId, groupId),
-        buildInstantCursorCondition(
-          cursor,
-          reviews.createdAt,
-          reviews.id,
-          'desc',
-        ),
-      ),
-    )
-    .orderBy(desc(reviews.createdAt), desc(reviews.id))
-    .limit(limit + 1);
+    .from(reviews);
+  return selectInstantPage(query, buildScopeCondition(itemId, groupId), page, [
+    reviews.createdAt,
+    reviews.id,
+    'desc',
+  ]);
 }
 
 /** The aggregates skip removed reviews, whose rating is null. */

@@ -1,7 +1,7 @@
 import type {UploadPurpose} from '@lendcrate/domain';
 import {and, eq, inArray, lt, sql} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {definePreparedQuery} from '../../database/preparedQuery';
+import {definePreparedVariants} from '../../database/preparedQuery';
 import type {ProcessedImage} from './imageProcessing';
 import {uploads, type NewUploadRow} from './tables';
 
@@ -19,28 +19,21 @@ export async function insertUpload(
   await db.insert(uploads).values(upload);
 }
 
-function defineImageQuery(
-  variant: ImageVariant,
-): (db: Database, parameters: {id: string}) => Promise<StoredImage[]> {
-  return definePreparedQuery(`select_upload_${variant}`, db =>
+const selectImageRows = definePreparedVariants(
+  'select_upload',
+  (db, {variant}: {variant: ImageVariant}) =>
     db
       .select({purpose: uploads.purpose, content: uploads[variant]})
       .from(uploads)
       .where(eq(uploads.id, sql.placeholder('id'))),
-  );
-}
-
-const imageQueries = {
-  image: defineImageQuery('image'),
-  thumbnail: defineImageQuery('thumbnail'),
-};
+);
 
 export async function selectImage(
   db: Database,
   id: string,
   variant: ImageVariant,
 ): Promise<StoredImage | undefined> {
-  const [image] = await imageQueries[variant](db, {id});
+  const [image] = await selectImageRows(db, {variant}, {id});
   return image;
 }
 

@@ -1,7 +1,7 @@
 import {requireFound, type WaitlistQuery} from '@lendcrate/domain';
 import {and, eq, gt, inArray, isNull, lte, sql} from 'drizzle-orm';
 import type {Database} from '../../database/connection';
-import {buildInstantCursorCondition} from '../../database/pagination';
+import {selectInstantPage} from '../../database/pagination';
 import {items} from '../items/tables';
 import {waitlistEntries, type WaitlistEntryRow} from './tables';
 
@@ -38,29 +38,24 @@ export function countBorrowerEntries(
 export function listBorrowerEntries(
   db: Database,
   borrowerId: string,
-  {itemId, cursor, limit}: WaitlistQuery,
+  {itemId, ...page}: WaitlistQuery,
 ): Promise<WaitlistEntryDetails[]> {
-  return db
+  const query = db
     .select({
       entry: waitlistEntries,
       item: {name: items.name, qrCode: items.qrCode},
     })
     .from(waitlistEntries)
-    .innerJoin(items, eq(items.id, waitlistEntries.itemId))
-    .where(
-      and(
-        eq(waitlistEntries.borrowerId, borrowerId),
-        itemId ? eq(waitlistEntries.itemId, itemId) : undefined,
-        buildInstantCursorCondition(
-          cursor,
-          waitlistEntries.startAt,
-          waitlistEntries.id,
-          'asc',
-        ),
-      ),
-    )
-    .orderBy(waitlistEntries.startAt, waitlistEntries.id)
-    .limit(limit + 1);
+    .innerJoin(items, eq(items.id, waitlistEntries.itemId));
+  return selectInstantPage(
+    query,
+    and(
+      eq(waitlistEntries.borrowerId, borrowerId),
+      itemId ? eq(waitlistEntries.itemId, itemId) : undefined,
+    ),
+    page,
+    [waitlistEntries.startAt, waitlistEntries.id, 'asc'],
+  );
 }
 
 export function listUnexpiredEntries(

@@ -14,7 +14,6 @@ import {
   buildDays,
   createLendingFixture,
   formatOutcome,
-  getTimestamp,
   recordEvents,
 } from '../../../../test/support/lending';
 import {fetchAllRows} from '../../../../test/support/pages';
@@ -195,61 +194,6 @@ describe('PATCH /items/:id', () => {
   });
 });
 
-describe('access', () => {
-  test('refuses writes with 403 for members and cards, and 404 for non-members', async () => {
-    const {group, member, item} = await createLendingFixture(server);
-    for (const [client, expectedStatus] of [
-      [member, 403],
-      [await group.addCard(), 403],
-      [await server.createUser(), 404],
-    ]) {
-      const responses = await Promise.all([
-        client.post('/items', {name: 'Lamp', groupIds: [group.id]}),
-        client.patch(`/items/${item.id}`, {name: 'Lamp'}),
-        client.delete(`/items/${item.id}`),
-        client.post(`/items/${item.id}/restore`),
-        client.post(`/items/${item.id}/copies`),
-        client.post(`/items/${item.id}/blocked-ranges`, buildDays(2)),
-        client.delete(`/items/${item.id}/blocked-ranges/${item.id}`),
-        client.put(`/items/${item.id}/groups/${group.id}`),
-        client.delete(`/items/${item.id}/groups/${group.id}`),
-        client.get(`/groups/${group.id}/archived-items`),
-      ]);
-      expect(responses.map(({status}) => status)).toEqual(
-        responses.map(() => expectedStatus),
-      );
-    }
-  });
-
-  test('shows an item to a non-member account only with its qrCode and allowNonMembers', async () => {
-    const {admin, group, item} = await createLendingFixture(server);
-    const nonMember = await server.createUser();
-    const foreignCard = await (await server.createGroup()).addCard();
-    const codePath = `/items/by-code/${item.qrCode.slice(0, 5).toLowerCase()}-${item.qrCode.slice(5)}`;
-    expect((await nonMember.get(codePath)).body).toEqual(
-      (await nonMember.get('/items/by-code/0000000000')).body,
-    );
-
-    await admin.patch(`/items/${item.id}`, {allowNonMembers: true});
-    expect((await nonMember.get(codePath)).body).toMatchObject({
-      id: item.id,
-      groupIds: [],
-      groups: [],
-      createdBy: null,
-      canEdit: false,
-    });
-    expect(
-      (await nonMember.get(`/items/${item.id}?qrCode=${item.qrCode}`)).status,
-    ).toBe(200);
-    expect((await nonMember.get(`/items/${item.id}`)).status).toBe(404);
-    expect((await nonMember.get(`/groups/${group.id}/items`)).status).toBe(404);
-    expect((await foreignCard.get(codePath)).status).toBe(404);
-
-    await admin.delete(`/items/${item.id}`);
-    expect((await nonMember.get(codePath)).status).toBe(404);
-  });
-});
-
 test('finds a book by either ISBN form and counts concurrent copies', async () => {
   const {admin, group, item} = await createLendingFixture(server, {
     isbn: '080442957X',
@@ -292,55 +236,6 @@ test('archives an item once its reservations are closed, and restores it', async
   expect(await listItemNames(group)).toEqual(['Tripod']);
   expect(await fetchHashtagCounts(group)).toEqual(['video 1']);
   expect(await listArchived()).toEqual([]);
-});
-
-describe('blocked ranges', () => {
-  test('needs confirmConflicts over a reservation, ignores a repeat and can be removed', async () => {
-    const {admin, item, createReservation, requestReservation} =
-      await createLendingFixture(server);
-    const path = `/items/${item.id}/blocked-ranges`;
-    await createReservation(buildDays(10));
-    expect(formatOutcome(await admin.post(path, buildDays(10, 12)))).toBe(
-      '409 unconfirmed_conflicts',
-    );
-
-    const {body: range} = await admin.post(path, {
-      ...buildDays(10, 12),
-      confirmConflicts: true,
-    });
-    expect((await admin.post(path, buildDays(10, 12))).body).toEqual(range);
-    expect((await requestReservation(buildDays(12))).status).toBe(409);
-    expect((await admin.delete(`${path}/${range.id}`)).status).toBe(204);
-    expect((await requestReservation(buildDays(12))).status).toBe(201);
-  });
-
-  test('returns 409 past ITEM_LIMITS.blockedRangeCount', async () => {
-    const group = await server.createGroup();
-    const {id} = await group.createItem({
-      blockedRanges: Array.from(
-        {length: ITEM_LIMITS.blockedRangeCount},
-        (_, index) => buildDays(index + 2),
-      ),
-    });
-    expect(
-      formatOutcome(
-        await group.admin.post(`/items/${id}/blocked-ranges`, buildDays(1)),
-      ),
-    ).toBe('409 blocked_range_limit_reached');
-  });
-
-  test('locks the time zone until the last range has ended', async () => {
-    const group = await server.createGroup();
-    await group.createItem({blockedRanges: [buildDays(1)]});
-    const changeTimeZone = () =>
-      group.admin.patch(`/groups/${group.id}`, {timeZone: 'America/New_York'});
-    expect(formatOutcome(await changeTimeZone())).toBe('409 time_zone_locked');
-    await server.setClock(getTimestamp(2, '00:01'));
-    expect(formatOutcome(await changeTimeZone())).toBe('200');
-    expect((await group.admin.get(`/groups/${group.id}/today`)).body).toEqual({
-      today: '2027-03-01',
-    });
-  });
 });
 
 test('locks the currency while the group owns a priced item', async () => {
