@@ -123,6 +123,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}) {
     applyAppearance: jest.fn(),
     openExternalUrl: jest.fn(async () => {}),
     openAppSettings: jest.fn(async () => {}),
+    subscribeToTyping: null,
     reloadApp: null,
     ...overrides,
   };

@@ -182,6 +182,8 @@ export interface PlatformAdapters {
   linkSharer: LinkSharer;
   incomingLinks: IncomingLinks;
   ActivityMonitor: ComponentType<ActivityMonitorProps>;
+  /** Reports a letter or digit that is typed outside any field, before it is inserted. null on a phone. */
+  subscribeToTyping: ((listener: () => void) => () => void) | null;
   getDeviceLocale(): DeviceLocale;
   /** Sets the colour scheme of what the system draws, such as the keyboard and scroll bars. */
   applyAppearance(appearance: 'system' | 'light' | 'dark'): void;

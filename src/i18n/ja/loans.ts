@@ -4,7 +4,7 @@ export const loans: typeof en = {
   titles: {
     Reserve: '予約',
     ReserveMany: 'まとめて予約',
-    MyLoans: 'マイ貸出',
+    MyLoans: '貸出・予約',
     Reservation: '予約の詳細',
     Extend: '延長',
     ReturnCondition: '問題を報告',
@@ -144,7 +144,7 @@ export const loans: typeof en = {
       '希望の日程が埋まっているときは「空いたら知らせる」を選んでください。',
   },
   myLoans: {
-    pillWithCount: 'マイ貸出、返却が必要なもの{{dueCount}}件',
+    pillWithCount: '貸出・予約、返却が必要なもの{{dueCount}}件',
     tabs: {
       current: '利用中',
       history: '履歴',
@@ -291,7 +291,7 @@ export const loans: typeof en = {
       'このグループはまだ支払いを受け付けられません。管理者に入金口座の設定を依頼してください。',
     already_available: 'この日程は空きました。予約できます。',
     waitlist_limit_reached:
-      '空き待ちが上限に達しました。マイ貸出で不要なものを外してください。',
+      '空き待ちが上限に達しました。「貸出・予約」で不要なものを外してください。',
     unconfirmed_conflicts: '既存の予約に影響します。',
     fee_too_large:
       '料金が1回の支払いの上限を超えています。日数か数量を減らしてください。',

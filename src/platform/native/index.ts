@@ -30,6 +30,7 @@ export const nativeAdapters: PlatformAdapters = {
   linkSharer,
   incomingLinks,
   ActivityMonitor,
+  subscribeToTyping: null,
   getDeviceLocale,
   applyAppearance: appearance =>
     Appearance.setColorScheme(

@@ -87,7 +87,7 @@ test('an office in Tokyo imports a Shift_JIS file, shares a projector, edits in 
     await expect(getItemRow('プロジェクター')).toContainText('貸出不可');
 
     await server.setClock(getTimestamp(3, '01:00'));
-    await pressButtons(page, 'マイ貸出', '返却する');
+    await pressButtons(page, '貸出・予約', '返却する');
     await expectToast(page, '「プロジェクター」を返却しました');
     await closeScreens(page, 1, '戻る');
   });
