@@ -2,13 +2,8 @@ import {buildItemUrl} from '@lendcrate/domain';
 import {requireSuccess} from '../../dev/apiClient';
 import {test} from './fakeCamera';
 import {expect, openAs} from './fixtures';
-import {
-  expectAlert,
-  getButton,
-  listReservations,
-  selectDays,
-  selectOption,
-} from './loanSteps';
+import {listReservations, selectDays} from './loanSteps';
+import {expectAlert, getButton, selectOption} from './controls';
 
 test('Reserve several items adds a scanned label and a scanned book, and refuses a label of another group', async ({
   page,

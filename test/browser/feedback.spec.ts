@@ -1,5 +1,6 @@
 import {requireSuccess} from '../../dev/apiClient';
 import {createLendingFixture} from '../support/lending';
+import {getButton} from './controls';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 
 const getCard = (page, name) => page.getByRole('group', {name, exact: true});
@@ -79,30 +80,29 @@ test('a borrower writes and edits a review, and an admin removes it from the ave
     }),
   );
   const reviews = getCard(page, 'Reviews');
-  const getButton = name => reviews.getByRole('button', {name});
   const averageRating = reviews.getByRole('img').first();
 
   await openAs(page, member, `items/${item.id}`);
   await expect(reviews).toContainText('1 review');
-  await expect(getButton('Write a review')).toBeHidden();
+  await expect(getButton(reviews, 'Write a review')).toBeHidden();
   await createLoan();
   await page.reload();
 
-  await getButton('Write a review').click();
+  await getButton(reviews, 'Write a review').click();
   await reviews.getByRole('textbox').fill('A little heavy');
-  await getButton('Save review').click();
+  await getButton(reviews, 'Save review').click();
   await expect(reviews.getByRole('alert')).toHaveText(
     'Choose how many stars to give.',
   );
   await reviews.getByRole('radio', {name: '4 stars'}).click();
   await expectNoAxeViolations(page);
-  await getButton('Save review').click();
+  await getButton(reviews, 'Save review').click();
   await expect(averageRating).toHaveAccessibleName('4.5 out of 5 stars');
 
-  await getButton('Edit your review').click();
+  await getButton(reviews, 'Edit your review').click();
   await expect(reviews.getByRole('textbox')).toHaveValue('A little heavy');
   await reviews.getByRole('radio', {name: '1 star'}).click();
-  await getButton('Save review').click();
+  await getButton(reviews, 'Save review').click();
   await expect(averageRating).toHaveAccessibleName('3 out of 5 stars');
   await expect(getPosts(page, 'Reviews')).toHaveText([
     /A little heavy/,

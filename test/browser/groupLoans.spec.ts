@@ -1,11 +1,6 @@
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
-import {
-  createReservation,
-  getButton,
-  getLoanRow,
-  selectOption,
-  selectTab,
-} from './loanSteps';
+import {createReservation, getLoanRow} from './loanSteps';
+import {getButton, selectOption, selectTab} from './controls';
 
 test("an admin opens an item's loan history and filters by borrower", async ({
   page,

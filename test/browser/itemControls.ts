@@ -1,9 +1,5 @@
 import {expect} from './fixtures';
 
-export function getTextbox(scope, name) {
-  return scope.getByRole('textbox', {name, exact: true});
-}
-
 export function getItemRows(page) {
   return page.getByRole('button', {name: /available/i});
 }

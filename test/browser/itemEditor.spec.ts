@@ -2,13 +2,9 @@ import {createFolder, listItemNames} from '../support/items';
 import {buildDays, createLendingFixture} from '../support/lending';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {buildImageFile, pickImages} from './images';
-import {
-  expectItemNames,
-  getItemRows,
-  getTextbox,
-  openItem,
-} from './itemControls';
-import {getButton, selectDays, selectOption} from './loanSteps';
+import {expectItemNames, getItemRows, openItem} from './itemControls';
+import {getButton, getTextbox, selectOption} from './controls';
+import {selectDays} from './loanSteps';
 
 test('acceptance check 5: a typed ISBN fills the title, or is kept while the title is typed', async ({
   page,

@@ -1,13 +1,8 @@
 import {createFolder, createItemBatch} from '../support/items';
 import {createLendingFixture} from '../support/lending';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
-import {
-  expectItemNames,
-  getItemRows,
-  getTextbox,
-  openItem,
-} from './itemControls';
-import {getButton, selectOption} from './loanSteps';
+import {expectItemNames, getItemRows, openItem} from './itemControls';
+import {getButton, getTextbox, selectOption} from './controls';
 
 test('acceptance check 10: "Available now" hides an item that is on loan', async ({
   page,

@@ -3,16 +3,18 @@ import {completeOnboarding, submitCheckout} from '../../dev/paymentPages';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {
   createReservation,
-  expectAlert,
-  expectToast,
-  getButton,
   getCalendarDay,
   getLoanRow,
   listReservations,
   selectDays,
+} from './loanSteps';
+import {
+  expectAlert,
+  expectToast,
+  getButton,
   selectOption,
   selectTab,
-} from './loanSteps';
+} from './controls';
 
 test('acceptance check 7: the item’s userReturn overrides the group default, so Return sets returned', async ({
   page,

@@ -1,11 +1,10 @@
 import {buildCardUrl, formatCode} from '@lendcrate/domain';
 import {requireSuccess} from '../../dev/apiClient';
 import {decodeQrCodes} from '../support/pdf';
+import {pressButton} from './controls';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {signInByEmail} from './signIn';
 
-const pressButton = (scope, name) =>
-  scope.getByRole('button', {name, exact: true}).click();
 const getTopDialog = page => page.getByRole('dialog').last();
 
 async function decodeFigure(page, name) {

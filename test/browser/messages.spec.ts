@@ -1,12 +1,12 @@
 import {requireSuccess} from '../../dev/apiClient';
 import {buildDays, createLendingFixture} from '../support/lending';
+import {getButton} from './controls';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {buildImageFile, expectImageWidth, pickImages} from './images';
 
 const getMessages = page =>
   page.getByRole('list', {name: 'Messages'}).getByRole('listitem');
 const getMessageField = page => page.getByRole('textbox', {name: 'Message'});
-const getButton = (container, name) => container.getByRole('button', {name});
 
 test('a borrower sends a message with four images, and an admin views them and replies', async ({
   page,

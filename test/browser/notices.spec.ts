@@ -1,3 +1,4 @@
+import {pressButton} from './controls';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 
 test('an admin posts, pins, edits and deletes notices, and members read them on Home', async ({
@@ -7,21 +8,19 @@ test('an admin posts, pins, edits and deletes notices, and members read them on 
 }) => {
   const group = await server.createGroup();
   await group.createItem();
-  const pressButton = name =>
-    page.getByRole('button', {name, exact: true}).click();
   const titleField = page.getByRole('textbox', {name: 'Title'});
   const bodyField = page.getByRole('textbox', {name: 'Details'});
   await openAs(page, group.admin, `groups/${group.id}`);
   await page.getByRole('button', {name: 'Manage'}).click();
   await page.getByRole('button', {name: 'Notices'}).click();
 
-  await pressButton('Post a notice');
+  await pressButton(page, 'Post a notice');
   await bodyField.fill('Draft');
-  await pressButton('Post');
+  await pressButton(page, 'Post');
   await expect(titleField).toHaveAccessibleDescription('This is required.');
   await expectNoAxeViolations(page);
-  await pressButton('Cancel');
-  await pressButton('Discard');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Discard');
 
   for (const title of [
     'Closed on Friday',
@@ -29,23 +28,23 @@ test('an admin posts, pins, edits and deletes notices, and members read them on 
     'New lenses',
     'Stocktake',
   ]) {
-    await pressButton('Post a notice');
+    await pressButton(page, 'Post a notice');
     await titleField.fill(title);
-    await pressButton('Post');
+    await pressButton(page, 'Post');
     await expect(page.getByRole('group', {name: title})).toBeVisible();
   }
-  await pressButton('Pin Closed on Friday');
+  await pressButton(page, 'Pin Closed on Friday');
   await expect(
     page.getByRole('button', {name: 'Unpin Closed on Friday'}),
   ).toBeVisible();
-  await pressButton('Edit Closed on Friday');
+  await pressButton(page, 'Edit Closed on Friday');
   await expect(
     page.getByRole('switch', {name: 'Pin to the top'}),
   ).toBeChecked();
   await bodyField.fill('Return items by Thursday.\n'.repeat(40));
-  await pressButton('Save');
-  await pressButton('Delete Old news');
-  await pressButton('Delete');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Delete Old news');
+  await pressButton(page, 'Delete');
   await expect(page.getByRole('group', {name: 'Old news'})).toBeHidden();
   await expectNoAxeViolations(page);
 

@@ -7,7 +7,8 @@ import {
   getProcessorAmounts,
 } from '../support/payments';
 import {expect, openAs, test} from './fixtures';
-import {getButton, listReservations} from './loanSteps';
+import {listReservations} from './loanSteps';
+import {getButton} from './controls';
 
 async function openCheckout(page, {group, item, member}) {
   await openAs(

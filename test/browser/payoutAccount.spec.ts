@@ -1,8 +1,7 @@
 import {completeOnboarding} from '../../dev/paymentPages';
 import {listItemNames} from '../support/items';
 import {expect, openAs, test} from './fixtures';
-import {getTextbox} from './itemControls';
-import {getButton} from './loanSteps';
+import {getButton, getTextbox} from './controls';
 
 const getPayoutCard = page => page.getByRole('group', {name: 'Payout account'});
 

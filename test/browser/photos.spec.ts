@@ -2,8 +2,9 @@ import {uploadImage} from '../support/images';
 import {createLendingFixture} from '../support/lending';
 import {expect, openAs, test} from './fixtures';
 import {buildImageFile, expectImageWidth, pickImages} from './images';
-import {getItemRows, getTextbox, openItem} from './itemControls';
-import {getButton, listReservations, selectDays} from './loanSteps';
+import {getItemRows, openItem} from './itemControls';
+import {getButton, getTextbox} from './controls';
+import {listReservations, selectDays} from './loanSteps';
 
 const getPhotos = page => page.getByRole('button', {name: 'View photo'});
 

@@ -2,16 +2,18 @@ import {requireSuccess} from '../../dev/apiClient';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {
   createReservation,
-  expectAlert,
-  expectToast,
-  getButton,
   getCalendarDay,
   getLoanRow,
   listReservations,
   selectDays,
+} from './loanSteps';
+import {
+  expectAlert,
+  expectToast,
+  getButton,
   selectOption,
   selectTab,
-} from './loanSteps';
+} from './controls';
 
 function getReservePath(item) {
   return `items/${item.id}/reserve?groupId=${item.ownerGroupId}`;

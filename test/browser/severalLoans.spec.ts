@@ -1,16 +1,18 @@
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {
   createReservation,
-  expectAlert,
-  expectToast,
-  getButton,
   getLoanRow,
   listReservations,
   selectDays,
+} from './loanSteps';
+import {
+  expectAlert,
+  expectToast,
+  getButton,
   selectOption,
   selectTab,
   typeCode,
-} from './loanSteps';
+} from './controls';
 
 test('reserves several items or none, picks them up and returns them together, and repeats the batch', async ({
   page,

@@ -4,7 +4,7 @@ import {getCellBox} from '../../server/src/modules/printing/pdf/geometry';
 import {renderPdfPages} from '../support/pdf';
 import {test} from './fakeCamera';
 import {expect, expectNoAxeViolations, openAs} from './fixtures';
-import {expectToast, getButton} from './loanSteps';
+import {expectToast, getButton} from './controls';
 import {createPdf} from './printing';
 
 const getSessionBar = page =>

@@ -1,7 +1,7 @@
 import {MAX_UPLOAD_BYTES} from '@lendcrate/domain';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {buildImageFile, expectImageWidth, pickImages} from './images';
-import {getButton} from './loanSteps';
+import {getButton} from './controls';
 
 test('Support at the top right of Home mails a ticket with a screenshot, after refusing invalid input', async ({
   page,

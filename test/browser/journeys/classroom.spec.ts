@@ -3,8 +3,8 @@ import {getTimestamp} from '../../support/lending';
 import {test} from '../fakeCamera';
 import {uploadFile} from '../files';
 import {expect} from '../fixtures';
-import {getTextbox} from '../itemControls';
-import {expectAlert, expectToast, getButton, getLoanRow} from '../loanSteps';
+import {expectAlert, expectToast, getButton, getTextbox} from '../controls';
+import {getLoanRow} from '../loanSteps';
 import {signInByEmail} from '../signIn';
 import {closeScreens, pressButtons, printSheets} from './journeySteps';
 

@@ -4,16 +4,15 @@ import {decodeQrCodes} from '../../support/pdf';
 import {test} from '../fakeCamera';
 import {uploadFile} from '../files';
 import {expect} from '../fixtures';
-import {getTextbox, openItem} from '../itemControls';
+import {openItem} from '../itemControls';
 import {
   expectToast,
   getButton,
-  getCalendarDay,
-  getLoanRow,
-  selectDays,
+  getTextbox,
   selectOption,
   selectTab,
-} from '../loanSteps';
+} from '../controls';
+import {getCalendarDay, getLoanRow, selectDays} from '../loanSteps';
 import {signInByEmail} from '../signIn';
 import {closeScreens, pressButtons, printSheets} from './journeySteps';
 

@@ -2,7 +2,7 @@ import {countCells} from '@lendcrate/domain';
 import {getCellBox} from '../../../server/src/modules/printing/pdf/geometry';
 import {renderPdfPages} from '../../support/pdf';
 import {expect} from '../fixtures';
-import {getButton} from '../loanSteps';
+import {getButton} from '../controls';
 import {createPdf} from '../printing';
 
 /** Presses the buttons whose accessible names start with namePrefixes, in order. */

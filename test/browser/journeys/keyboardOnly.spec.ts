@@ -1,6 +1,7 @@
 import {expect, test} from '../fixtures';
-import {getItemRows, getTextbox} from '../itemControls';
-import {expectToast, getButton, getCalendarDay} from '../loanSteps';
+import {getItemRows} from '../itemControls';
+import {expectToast, getButton, getTextbox} from '../controls';
+import {getCalendarDay} from '../loanSteps';
 
 /** A control that is further than this from the previous one counts as unreachable. */
 const MAX_TAB_COUNT = 15;

@@ -2,8 +2,7 @@ import {readSample} from '../../fixtures/imports/samples';
 import {getTimestamp} from '../../support/lending';
 import {readDownload, uploadFile} from '../files';
 import {expect, test} from '../fixtures';
-import {getTextbox} from '../itemControls';
-import {expectToast, getButton, selectTab} from '../loanSteps';
+import {expectToast, getButton, getTextbox, selectTab} from '../controls';
 import {closeScreens, pressButtons} from './journeySteps';
 
 const EMAIL = 'sato@office.example';
