@@ -3,6 +3,15 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+/** Prefills a reservation form. */
+export interface DraftParams {
+  startDate?: string;
+  endDate?: string;
+  startTime?: string;
+  endTime?: string;
+  qty?: number;
+}
+
 export type RootStackParamList = {
   Home: {groupId?: string} | undefined;
   SignIn: undefined;
@@ -16,22 +25,11 @@ export type RootStackParamList = {
   ItemEditor: {groupId: string; itemId?: string; isbn?: string};
   Folders: {groupId: string};
   ArchivedItems: {groupId: string};
-  Reserve: {
-    itemId: string;
-    groupId?: string;
-    qrCode?: string;
-    startDate?: string;
-    endDate?: string;
-    startTime?: string;
-    endTime?: string;
-    qty?: number;
-  };
-  ReserveMany: {
+  Reserve: DraftParams & {itemId: string; groupId?: string; qrCode?: string};
+  ReserveMany: DraftParams & {
     groupId: string;
     itemId?: string;
     repeatReservationId?: string;
-    startDate?: string;
-    endDate?: string;
   };
   MyLoans: {tab?: string} | undefined;
   Reservation: {reservationId: string};

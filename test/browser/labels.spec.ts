@@ -12,7 +12,7 @@ test('an admin prints labels for one item, a folder, a selection and a part', as
   const folder = await requireSuccess(
     group.admin.post(`/groups/${group.id}/folders`, {name: 'Cameras'}),
   );
-  const tripod = await group.createItem();
+  const tripod = await group.createItem({stock: 3});
   const lens = await group.createItem({name: 'Lens', folderId: folder.id});
   const [tripodUrl, lensUrl] = [tripod, lens].map(item =>
     buildItemUrl(server.url, item.qrCode),
@@ -45,6 +45,15 @@ test('an admin prints labels for one item, a folder, a selection and a part', as
   await page.getByRole('dialog').getByText('Tripod').click();
   await page.getByRole('button', {name: 'Done · 1 selected'}).click();
   expect(await decodePdfCodes(await createPdf(page))).toEqual([tripodUrl]);
+
+  const perUnitSwitch = page.getByRole('switch', {
+    name: 'One label for each unit',
+  });
+  await perUnitSwitch.check();
+  expect(await decodePdfCodes(await createPdf(page))).toEqual(
+    Array(3).fill(tripodUrl),
+  );
+  await perUnitSwitch.uncheck();
 
   for (let index = 0; index < 9; index++) {
     await group.createItem({name: `Battery ${index}`});

@@ -32,6 +32,7 @@ import {createPeriodDraft, getDraftPeriod} from './periodDraft';
 import {PeriodPicker} from './PeriodPicker';
 import {QuoteStatus} from './QuoteStatus';
 import {getRequestFailure} from './requestFailure';
+import {parseQtyParam} from './reserveParams';
 import {WaitlistButton} from './WaitlistButton';
 
 interface ReserveFormProps {
@@ -52,9 +53,7 @@ export function ReserveForm({
   // On a small phone, the keyboard and the quote together would cover the focused field.
   const isKeyboardVisible = useIsKeyboardVisible();
   const [draft, setDraft] = useState(() => createPeriodDraft(params));
-  const [requestedQty, setRequestedQty] = useState(
-    Math.max(1, Math.trunc(Number(params.qty)) || 1),
-  );
+  const [requestedQty, setRequestedQty] = useState(parseQtyParam(params));
   const [isUploading, setIsUploading] = useState(false);
 
   const {itemId, groupId, qrCode} = params;
@@ -92,6 +91,17 @@ export function ReserveForm({
       const message = hasMessageContent(content) ? content : undefined;
       creation.mutate({...input, message}, {onSuccess: openResult});
     }
+  }
+
+  function openBatchForm(batchGroupId: string): void {
+    const {isHourly, dates, ...times} = draft;
+    navigation.replace('ReserveMany', {
+      groupId: batchGroupId,
+      itemId,
+      qty,
+      ...dates,
+      ...(isHourly && times),
+    });
   }
 
   const footer = (
@@ -140,13 +150,7 @@ export function ReserveForm({
             <Pill
               icon="playlist-add"
               title={t('loans.reserve.addMoreItems')}
-              onPress={() =>
-                navigation.replace('ReserveMany', {
-                  groupId,
-                  itemId,
-                  ...draft.dates,
-                })
-              }
+              onPress={() => openBatchForm(groupId)}
             />
           ) : null}
         </View>

@@ -1,4 +1,4 @@
-import type {DayPeriod, ReservationBatchInput} from '@lendcrate/domain';
+import type {LocalPeriod, ReservationBatchInput} from '@lendcrate/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -26,20 +26,20 @@ type BatchItem = ReservationBatchInput['items'][number];
 interface ReserveManyFormProps {
   groupId: string;
   initialItems: BatchItem[];
-  initialDates?: Partial<DayPeriod>;
+  initialPeriod?: Partial<LocalPeriod>;
 }
 
 export function ReserveManyForm({
   groupId,
   initialItems,
-  initialDates = {},
+  initialPeriod = {},
 }: ReserveManyFormProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const isOnline = useIsOnline();
   const [items, setItems] = useState(initialItems);
-  const [draft, setDraft] = useState(() => createPeriodDraft(initialDates));
+  const [draft, setDraft] = useState(() => createPeriodDraft(initialPeriod));
   const allowLeaving = useDiscardGuard(items.length > initialItems.length);
 
   const period = getDraftPeriod(draft);

@@ -1,15 +1,18 @@
 import type {LocalPeriod, WaitlistEntry} from '@lendcrate/domain';
-import type {RootStackParamList} from '../../navigation/types';
+import type {DraftParams, RootStackParamList} from '../../navigation/types';
 import {getItemReference} from './itemReferences';
 
-type ReserveParams = RootStackParamList['Reserve'];
+/** qty can come from an edited URL. */
+export function parseQtyParam({qty}: DraftParams): number {
+  return Math.max(1, Math.trunc(Number(qty)) || 1);
+}
 
 export function buildPeriodParams({
   startDate,
   endDate,
   startTime,
   endTime,
-}: LocalPeriod): Pick<ReserveParams, keyof LocalPeriod> {
+}: LocalPeriod): DraftParams {
   return startTime && endTime
     ? {startDate, startTime, endTime}
     : {startDate, endDate};
@@ -17,7 +20,7 @@ export function buildPeriodParams({
 
 export function getWaitlistReserveParams(
   entry: Omit<WaitlistEntry, 'id' | 'itemName'>,
-): ReserveParams {
+): RootStackParamList['Reserve'] {
   return {
     ...getItemReference(entry),
     ...buildPeriodParams(entry),

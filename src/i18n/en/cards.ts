@@ -133,6 +133,8 @@ export const cards = {
     selectNone: 'Select none',
     labelStock:
       '{{productName}} or compatible: {{labelCount}} labels of {{width}} × {{height}} mm per sheet. Plain paper works too.',
+    perUnit: 'One label for each unit',
+    perUnitHint: 'As many as the item’s stock, up to {{maximum}}.',
     copyCount: 'Labels per item',
     startPosition: 'Start at label',
     startPositionHint:

@@ -134,6 +134,8 @@ export const cards = {
     selectNone: '選択を解除',
     labelStock:
       '{{productName}}または互換品（{{width}}×{{height}} mm、{{labelCount}}面）。普通紙にも印刷できます。',
+    perUnit: '在庫の数だけ印刷',
+    perUnitHint: '1アイテムにつき{{maximum}}枚までです。',
     copyCount: '1アイテムあたりの枚数',
     startPosition: '印刷開始位置',
     startPositionHint:

@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PageContainer} from '../../components/common/PageContainer';
 import {Stepper} from '../../components/common/Stepper';
+import {SwitchField} from '../../components/common/SwitchField';
 import {ItemCodeCard} from '../../components/printing/ItemCodeCard';
 import {
   convertLabelSelection,
@@ -30,7 +31,7 @@ export default function PrintLabelsScreen({
     folderId,
     itemIds: [],
   });
-  const [copyCount, setCopyCount] = useState(1);
+  const [copies, setCopies] = useState({copyCount: 1, isPerUnit: false});
   const [chosenPosition, setChosenPosition] = useState(1);
   // Set once the server reports that the selection needs several documents.
   const [part, setPart] = useState<{
@@ -49,8 +50,8 @@ export default function PrintLabelsScreen({
     setPart(null);
   }
 
-  function changeCopyCount(nextCount: number): void {
-    setCopyCount(nextCount);
+  function changeCopies(changes: Partial<typeof copies>): void {
+    setCopies({...copies, ...changes});
     setPart(null);
   }
 
@@ -59,7 +60,7 @@ export default function PrintLabelsScreen({
       ...itemFilter,
       paperSize,
       locale,
-      copyCount,
+      ...copies,
       startPosition,
       partNumber: part?.partNumber,
     });
@@ -108,13 +109,21 @@ export default function PrintLabelsScreen({
           height: stock.cellHeight.toFixed(1),
         })}
         onChange={setPaperSize}>
-        <Stepper
-          label={t('cards.print.copyCount')}
-          min={1}
-          max={MAX_LABEL_COPIES}
-          value={copyCount}
-          onChange={changeCopyCount}
+        <SwitchField
+          label={t('cards.print.perUnit')}
+          hint={t('cards.print.perUnitHint', {maximum: MAX_LABEL_COPIES})}
+          value={copies.isPerUnit}
+          onChange={isPerUnit => changeCopies({isPerUnit})}
         />
+        {!copies.isPerUnit && (
+          <Stepper
+            label={t('cards.print.copyCount')}
+            min={1}
+            max={MAX_LABEL_COPIES}
+            value={copies.copyCount}
+            onChange={copyCount => changeCopies({copyCount})}
+          />
+        )}
         <StartPositionField
           grid={stock}
           value={startPosition}

@@ -37,7 +37,9 @@ export default function SignInScreen({
   const reason = getSignInReason(wasRevoked);
   // Most invitees have no account, and signing up also signs in a known address.
   const [recipient, setRecipient] = useState<CodeRecipient>(
-    reason === 'JoinGroup' ? {email: '', displayName: ''} : {email: ''},
+    reason === 'JoinGroup' && !wasRevoked
+      ? {email: '', displayName: ''}
+      : {email: ''},
   );
   const [isCodeSent, setIsCodeSent] = useState(false);
 

@@ -97,15 +97,13 @@ test('a film club imports its inventory, lends a camera kit and a paid van, and 
   });
 
   await test.step('the member reserves the camera with six batteries and picks them up', async () => {
-    await openItem(member, 'Cinema camera');
+    await openItem(member, 'Battery NP-F970');
     await getButton(member, 'Reserve').click();
     await selectDays(member, 2, 4);
+    await getTextbox(member, 'Quantity').fill('6');
     await pressButtons(member, 'Add more items', 'Choose from list');
-    await member.getByRole('checkbox', {name: 'Battery NP-F970'}).click();
+    await member.getByRole('checkbox', {name: 'Cinema camera'}).click();
     await getButton(member, 'Done').click();
-    await getTextbox(getLoanRow(member, 'Battery NP-F970'), 'Quantity').fill(
-      '6',
-    );
     await getButton(member, 'Reserve 2 items').click();
     await expect(member.getByText('Battery NP-F970 × 6')).toBeVisible();
 

@@ -62,6 +62,8 @@ export const labelSheetRequestSchema = sheetOptionsSchema
     folderId: idSchema.optional(),
     /** Labels per item. */
     copyCount: z.int().min(1).max(MAX_LABEL_COPIES).default(1),
+    /** Replaces copyCount with each item's stock, up to MAX_LABEL_COPIES. */
+    isPerUnit: z.boolean().default(false),
     /** The first unused label of the first sheet, counted in row-major order from 1. */
     startPosition: z.int().min(1).default(1),
     /** Selects one document, from 1, of a selection that exceeds MAX_LABELS_PER_DOCUMENT. */

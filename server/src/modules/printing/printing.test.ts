@@ -77,6 +77,25 @@ describe('label sheets', () => {
     ).toBe('empty_print_selection');
   });
 
+  test('isPerUnit prints stock labels per item, at most 100, and continues an item in the next part', async () => {
+    const group = await server.createGroup();
+    const zither = await group.createItem({name: 'Zither', stock: 2});
+    const tripod = await group.createItem({name: 'Tripod', stock: 5});
+    await group.createItem({name: 'Cable', stock: 98});
+    for (let index = 0; index < 9; index++) {
+      await group.createItem({name: `Battery ${index}`, stock: 500});
+    }
+
+    expect(
+      (await requestLabels(group, {isPerUnit: true})).body.error.details,
+    ).toEqual({maximum: 1000, partCount: 2});
+    expect(
+      await decodeResponse(
+        requestLabels(group, {isPerUnit: true, partNumber: 2}),
+      ),
+    ).toEqual(listItemUrls(tripod, tripod, tripod, zither, zither));
+  });
+
   test.each([
     ['startPosition', 22],
     ['startPosition', 0],

@@ -47,33 +47,46 @@ function createPrintLimitError(
 export async function createLabelSheet(
   context: ServiceContext,
   groupId: string,
-  {itemIds, folderId, copyCount, partNumber, ...options}: LabelSheetRequest,
+  {
+    itemIds,
+    folderId,
+    copyCount,
+    isPerUnit,
+    partNumber,
+    ...options
+  }: LabelSheetRequest,
 ): Promise<Buffer> {
   const selection = {
     groupId,
     itemIds,
+    copyCount,
+    isPerUnit,
     folderIds: folderId
       ? await listFolderSubtreeIds(context, groupId, folderId)
       : undefined,
   };
-  const itemCount = await queries.countSelectedItems(context.db, selection);
+  const {itemCount, labelCount} = await queries.countSelection(
+    context.db,
+    selection,
+  );
   requireCompleteSelection(itemCount, itemIds);
 
-  const limit = Math.floor(MAX_LABELS_PER_DOCUMENT / copyCount);
-  if (itemCount > limit && partNumber === undefined) {
-    throw createPrintLimitError(itemCount * copyCount, {
-      maximum: MAX_LABELS_PER_DOCUMENT,
-      partCount: Math.ceil(itemCount / limit),
+  const maximum = MAX_LABELS_PER_DOCUMENT;
+  if (labelCount > maximum && partNumber === undefined) {
+    throw createPrintLimitError(labelCount, {
+      maximum,
+      partCount: Math.ceil(labelCount / maximum),
     });
   }
+  const endIndex = (partNumber ?? 1) * maximum;
   const rows = await queries.selectItemCodes(context.db, selection, {
-    offset: ((partNumber ?? 1) - 1) * limit,
-    limit,
+    startIndex: endIndex - maximum,
+    endIndex,
   });
   requireCompleteSelection(rows.length, undefined);
 
-  const labels = rows.flatMap(({name, qrCode}) =>
-    Array.from({length: copyCount}, () => ({
+  const labels = rows.flatMap(({name, qrCode, labelCount: length}) =>
+    Array.from({length}, () => ({
       itemName: name,
       code: qrCode,
       url: buildItemUrl(context.config.publicUrl, qrCode),
