@@ -123,7 +123,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}) {
     applyAppearance: jest.fn(),
     openExternalUrl: jest.fn(async () => {}),
     openAppSettings: jest.fn(async () => {}),
-    subscribeToTyping: null,
+    subscribeToKeyboardScans: null,
     reloadApp: null,
     ...overrides,
   };

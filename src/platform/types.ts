@@ -182,8 +182,9 @@ export interface PlatformAdapters {
   linkSharer: LinkSharer;
   incomingLinks: IncomingLinks;
   ActivityMonitor: ComponentType<ActivityMonitorProps>;
-  /** Reports a letter or digit that is typed outside any field, before it is inserted. null on a phone. */
-  subscribeToTyping: ((listener: () => void) => () => void) | null;
+  /** Reports to the latest listener each code that a USB scanner types outside a field. null on a phone. */
+  subscribeToKeyboardScans:
+    ((listener: (text: string) => void) => () => void) | null;
   getDeviceLocale(): DeviceLocale;
   /** Sets the colour scheme of what the system draws, such as the keyboard and scroll bars. */
   applyAppearance(appearance: 'system' | 'light' | 'dark'): void;

@@ -1,6 +1,7 @@
 import type {ItemSummary, LocalPeriod} from '@lendcrate/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSession} from '../../context/SessionContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useBorrowNow} from '../../hooks/useReservations';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
@@ -8,6 +9,7 @@ import {useResumeScanning} from '../../navigation/useResumeScanning';
 import type {ItemReference} from '../../services/lendingApi';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
+import {Callout} from '../common/Callout';
 import {Dialog} from '../common/Dialog';
 import {useToast} from '../common/ToastProvider';
 import {
@@ -37,6 +39,7 @@ export function BorrowNowDialog({
   const navigation = useAppNavigation();
   const resumeScanning = useResumeScanning();
   const showToast = useToast();
+  const {isCardSession, profile} = useSession();
   const isOnline = useIsOnline();
   const {formatEnd} = useLoanText();
   const mutation = useBorrowNow();
@@ -54,7 +57,7 @@ export function BorrowNowDialog({
             }),
           );
           onClose();
-          resumeScanning();
+          resumeScanning?.();
         },
       },
     );
@@ -88,6 +91,12 @@ export function BorrowNowDialog({
           />
         </ButtonRow>
       }>
+      {isCardSession && (
+        <Callout
+          icon="badge"
+          message={t('loans.borrow.asCard', {name: profile?.displayName})}
+        />
+      )}
       <LoanTermsFields
         proposal={proposal}
         stock={item.stock}

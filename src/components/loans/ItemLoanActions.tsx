@@ -1,4 +1,5 @@
 import type {LocalPeriod} from '@lendcrate/domain';
+import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,6 +8,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useItem} from '../../hooks/useItems';
 import {useItemLending} from '../../hooks/useLending';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
+import {useResumeScanning} from '../../navigation/useResumeScanning';
 import type {ItemReference} from '../../services/lendingApi';
 import {createThemedStyles, layoutStyles, spacing} from '../../theme';
 import {Button} from '../common/Button';
@@ -25,6 +27,8 @@ export function ItemLoanActions(reference: ItemReference): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const resumeScanning = useResumeScanning();
+  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const {formatDate, formatPeriod} = useFormatters();
   const item = useItem(reference.itemId, reference.qrCode).data;
@@ -38,6 +42,11 @@ export function ItemLoanActions(reference: ItemReference): ReactElement {
     today,
   } = query.data ?? {};
   const hasReservations = reservations.length > 0;
+
+  // A scanned code or a link can open another screen under the dialog.
+  if (openProposal && !isFocused) {
+    setOpenProposal(null);
+  }
 
   return (
     <Card>
@@ -85,6 +94,14 @@ export function ItemLoanActions(reference: ItemReference): ReactElement {
           })}
         </Text>
       ) : null}
+      {resumeScanning && (
+        <Button
+          variant="text"
+          icon="qr-code-scanner"
+          title={t('scan.scanAnotherCode')}
+          onPress={resumeScanning}
+        />
+      )}
       <OfflineNote />
       {openProposal && item && (
         <BorrowNowDialog

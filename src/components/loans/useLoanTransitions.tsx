@@ -50,7 +50,7 @@ export function useLoanTransitions(reservation: Reservation): LoanTransitions {
       saved.actions.includes('reportCondition') ? reportAction : undefined,
     );
     if (transition === 'pickup' || transition === 'return') {
-      resumeScanning();
+      resumeScanning?.();
     }
   }
 

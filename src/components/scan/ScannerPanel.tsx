@@ -2,6 +2,7 @@ import {parseScannedCode} from '@lendcrate/domain';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {useKeyboardScans} from '../../hooks/useKeyboardScans';
 import type {CodeKind, ScannerStatus} from '../../platform/types';
 import {layoutStyles, useIsWideLayout} from '../../theme';
 import {ScanDeduplicator} from '../../utils/ScanDeduplicator';
@@ -29,6 +30,7 @@ export function ScannerPanel({
   const [deduplicator] = useState(() => new ScanDeduplicator());
   const hasFailed = status.state === 'denied' || status.state === 'unavailable';
   const isScanning = isFocused && status.state === 'ready';
+  useKeyboardScans(onCode);
 
   useEffect(() => {
     if (isScanning) {

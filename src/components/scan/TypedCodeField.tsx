@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {
   useEffect,
   useRef,
@@ -8,7 +7,6 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput, TextInputProps} from 'react-native';
-import {usePlatform} from '../../context/PlatformContext';
 import type {CodeKind} from '../../platform/types';
 import {IconButton} from '../common/IconButton';
 import {TextField} from '../common/TextField';
@@ -28,8 +26,6 @@ export function TypedCodeField({
   onSubmit,
 }: TypedCodeFieldProps): ReactElement {
   const {t} = useTranslation();
-  const {subscribeToTyping} = usePlatform();
-  const isScreenFocused = useIsFocused();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [input, setInput] = useState<{
     text: string;
@@ -42,13 +38,6 @@ export function TypedCodeField({
       inputRef.current?.focus();
     }
   }, [shouldFocus]);
-
-  // Focusing in advance would open a tablet's keyboard over the camera.
-  useEffect(() => {
-    if (isScreenFocused) {
-      return subscribeToTyping?.(() => inputRef.current?.focus());
-    }
-  }, [isScreenFocused, subscribeToTyping]);
 
   async function submitText(): Promise<void> {
     const text = input.text.trim();

@@ -103,6 +103,7 @@ export const loans = {
   },
   borrow: {
     title: 'Borrow {{itemName}}',
+    asCard: 'Borrowing as {{name}}',
     returnBy: 'Return by',
     confirm: 'Borrow',
     nextAvailable: 'Next free day: {{date}}',

@@ -76,12 +76,12 @@ export const scan = {
   },
   cardFailed: 'Couldn’t sign in',
   scanAnotherCard: 'Scan another card',
+  scanAnotherCode: 'Scan another code',
   pickedUp: 'Picked up: {{name}}',
   itemNotFound: {
     title: 'This item isn’t open to you',
     message:
       'Check the code. The item may have been removed, or it may be for its group’s members only.',
-    action: 'Scan another code',
   },
   errors: {},
   fieldErrors: {},

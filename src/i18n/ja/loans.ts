@@ -106,6 +106,7 @@ export const loans: typeof en = {
   },
   borrow: {
     title: '「{{itemName}}」を借りる',
+    asCard: '{{name}}のカードで借ります',
     returnBy: '返却期限',
     confirm: '借りる',
     nextAvailable: '次に空いている日：{{date}}',

@@ -78,12 +78,12 @@ export const scan = {
   },
   cardFailed: 'ログインできませんでした',
   scanAnotherCard: '別のカードをスキャン',
+  scanAnotherCode: '別のコードをスキャン',
   pickedUp: '「{{name}}」を受け取りました',
   itemNotFound: {
     title: 'このアイテムは開けません',
     message:
       'コードを確認してください。削除されたか、グループのメンバー専用のアイテムの可能性があります。',
-    action: '別のコードをスキャン',
   },
   errors: {},
   fieldErrors: {},

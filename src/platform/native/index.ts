@@ -30,7 +30,7 @@ export const nativeAdapters: PlatformAdapters = {
   linkSharer,
   incomingLinks,
   ActivityMonitor,
-  subscribeToTyping: null,
+  subscribeToKeyboardScans: null,
   getDeviceLocale,
   applyAppearance: appearance =>
     Appearance.setColorScheme(

@@ -9,7 +9,7 @@ import {fileSharer} from './fileSharer';
 import {createIncomingLinks} from './incomingLinks';
 import {linkSharer} from './linkSharer';
 import {reminderScheduler} from './reminderScheduler';
-import {subscribeToTyping} from './subscribeToTyping';
+import {subscribeToKeyboardScans} from './keyboardScans';
 import {tokenStore} from './tokenStore';
 
 export const webAdapters: PlatformAdapters = {
@@ -26,7 +26,7 @@ export const webAdapters: PlatformAdapters = {
   linkSharer,
   incomingLinks: createIncomingLinks(),
   ActivityMonitor,
-  subscribeToTyping,
+  subscribeToKeyboardScans,
   getDeviceLocale,
   applyAppearance(appearance) {
     document.documentElement.style.colorScheme =

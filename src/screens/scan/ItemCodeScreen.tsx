@@ -45,7 +45,7 @@ export default function ItemCodeScreen({
           title={t('scan.itemNotFound.title')}
           message={t('scan.itemNotFound.message')}
           action={{
-            title: t('scan.itemNotFound.action'),
+            title: t('scan.scanAnotherCode'),
             onPress: () => navigation.popTo('Scan'),
           }}
         />
