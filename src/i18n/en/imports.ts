@@ -40,6 +40,8 @@ export const imports = {
     allowNonMembers: 'Lend to non-members',
     userReturn: 'User return',
     cardLabel: 'Name on card',
+    givenName: 'First name',
+    familyName: 'Last name',
   },
   values: {
     yes: 'Yes',

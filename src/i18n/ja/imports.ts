@@ -41,6 +41,8 @@ export const imports: typeof en = {
     allowNonMembers: 'メンバー以外への貸出',
     userReturn: 'ユーザー返却',
     cardLabel: 'カードの名前',
+    givenName: '名',
+    familyName: '姓',
   },
   values: {
     yes: 'はい',

@@ -22,7 +22,11 @@ export type ItemValueField = (typeof ITEM_VALUE_FIELDS)[number];
 export const ITEM_IMPORT_FIELDS = ['id', ...ITEM_VALUE_FIELDS] as const;
 export type ItemImportField = (typeof ITEM_IMPORT_FIELDS)[number];
 
-export const CARD_IMPORT_FIELDS = ['cardLabel'] as const;
+export const CARD_IMPORT_FIELDS = [
+  'cardLabel',
+  'givenName',
+  'familyName',
+] as const;
 export type CardImportField = (typeof CARD_IMPORT_FIELDS)[number];
 
 export type ImportField = ItemImportField | CardImportField;

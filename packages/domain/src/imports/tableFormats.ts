@@ -85,8 +85,10 @@ export const CARD_TABLE_FORMAT: TableFormat<CardImportField> = {
   fieldsByHeader: indexSynonyms<CardImportField>({
     cardLabel: `label, name, names, full name, display name, card name, name on card, member, member name,
       student, student name, pupil, pupil name, 名前, 氏名, カード名, カードの名前, ラベル, 生徒名, 会員名`,
+    givenName: 'first name, forename, 名',
+    familyName: 'last name, surname, 姓, 苗字, 名字',
   }),
-  identifyingFields: ['cardLabel'],
+  identifyingFields: ['cardLabel', 'givenName', 'familyName'],
   maxRowCount: IMPORT_LIMITS.cardRowCount,
   rowLimitCode: 'too_many_card_rows',
 };

@@ -49,6 +49,27 @@ describe('POST /groups/:id/cards/import', () => {
     });
   });
 
+  it.each([
+    [
+      'First name,Last name,Class\nJack,Ng,4B\nJack,,4B',
+      {},
+      ['Jack Ng', 'Jack'],
+    ],
+    ['Class 4B\nSURNAME;Forename\nNg;Jack', {}, ['Jack Ng']],
+    ['姓,名\n佐藤,花子\n〃,太郎', {}, ['佐藤 花子', '佐藤 太郎']],
+    ['First name,Last name,Display name\nJack,Ng,JN', {}, ['JN']],
+    ['First name,Last name\nJack,#N/A\nMia,Ng', {}, ['Mia Ng']],
+    ['First name,Last name\nJack,Ng', {'First name': 'cardLabel'}, ['Jack']],
+  ])(
+    'reads %j with columnMapping %j as %j',
+    async (content, columnMapping, expectedLabels) => {
+      const {body} = await importCards(await server.createGroup(), content, {
+        columnMapping: JSON.stringify(columnMapping),
+      });
+      expect(body.cards.map(card => card.cardLabel)).toEqual(expectedLabels);
+    },
+  );
+
   it('keeps the member limit under concurrent imports', async () => {
     const group = await server.createGroup();
     const responses = await Promise.all(
