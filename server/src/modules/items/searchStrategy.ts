@@ -67,17 +67,11 @@ async function scanNameCluster(
   if (!prefix) {
     return null;
   }
-  const rows = await scanFullPage(db, {
-    ...search,
-    cursorKeys: [prefix, NIL_UUID],
-  });
-  return (
-    rows &&
-    [...(await lookUpTextRows(db, search, prefix)), ...rows].slice(
-      0,
-      search.rowLimit,
-    )
-  );
+  const [precedingRows, rows] = await Promise.all([
+    lookUpTextRows(db, search, prefix),
+    scanFullPage(db, {...search, cursorKeys: [prefix, NIL_UUID]}),
+  ]);
+  return rows && [...precedingRows, ...rows].slice(0, search.rowLimit);
 }
 
 /** Completes a page for which the short scan found matchCount rows. Every branch returns the same rows. */
