@@ -88,7 +88,10 @@ test('a refresh whose response was lost repeats its retryKey after a restart', a
 test('a refresh that gets 401 ends the session', async () => {
   handleRefresh.mockImplementation(failWith('unauthenticated'));
   await expect(apiClient.get('/records')).rejects.toMatchObject({status: 401});
-  expect(getSessionState()).toMatchObject({session: null, wasRevoked: true});
+  expect(getSessionState()).toMatchObject({
+    session: null,
+    signOutReason: 'revoked',
+  });
   expect(await adapters.tokenStore.loadTokens()).toBeNull();
 });
 

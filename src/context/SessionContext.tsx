@@ -14,7 +14,11 @@ import {
   signInWithCode,
   signOut,
 } from '../services/session';
-import {getSessionState, subscribeToSession} from '../services/sessionStore';
+import {
+  getSessionState,
+  subscribeToSession,
+  type SignOutReason,
+} from '../services/sessionStore';
 import {usePlatform} from './PlatformContext';
 import {useRequiredContext} from './useRequiredContext';
 
@@ -28,15 +32,14 @@ type SessionContextValue = typeof sessionActions & {
   isCardSession: boolean;
   /** Null on a phone until the user sets it. */
   serverUrl: string | null;
-  /** True when the server, not the user, ended the last session. */
-  wasRevoked: boolean;
+  signOutReason: SignOutReason;
 };
 
 const SessionContext = createContext<SessionContextValue | null>(null);
 
 export function SessionProvider({children}: PropsWithChildren): ReactElement {
   const {tokenStore} = usePlatform();
-  const {session, serverUrl, wasRevoked} = useSyncExternalStore(
+  const {session, serverUrl, signOutReason} = useSyncExternalStore(
     subscribeToSession,
     getSessionState,
   );
@@ -56,9 +59,9 @@ export function SessionProvider({children}: PropsWithChildren): ReactElement {
       profile,
       isCardSession: profile?.userId === null,
       serverUrl,
-      wasRevoked,
+      signOutReason,
     }),
-    [sessionId, profile, serverUrl, wasRevoked],
+    [sessionId, profile, serverUrl, signOutReason],
   );
 
   return <SessionContext value={value}>{children}</SessionContext>;

@@ -44,7 +44,7 @@ export function useCardIdleTimeout(): CardIdleTimeout {
       );
     }
     // A session whose activity cannot be stored would never time out.
-    void recordCardActivity().then(checkIdleTime, signOut);
+    void recordCardActivity().then(checkIdleTime, () => signOut());
     const intervalId = setInterval(checkIdleTime, CHECK_INTERVAL_MS);
     return () => {
       isMounted = false;

@@ -16,7 +16,7 @@ export function AppNavigation({
   launchLink: IncomingLink | null;
 }): ReactElement {
   const {incomingLinks} = usePlatform();
-  const {sessionId, profile, wasRevoked} = useSession();
+  const {sessionId, profile, signOutReason} = useSession();
   // The last incoming link, for as long as its screen is the current one.
   const [openLink, setOpenLink] = useState(
     () => launchLink && parseLink(launchLink),
@@ -27,7 +27,7 @@ export function AppNavigation({
   if (initial.sessionId !== sessionId) {
     const target = profile
       ? getSignInTarget(profile, isScanning)
-      : getSignOutTarget(openLink, wasRevoked);
+      : getSignOutTarget(openLink, signOutReason === 'revoked');
     setInitial({sessionId, target});
     setIsScanning(target?.name === 'Scan');
     setOpenLink(null);

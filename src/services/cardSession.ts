@@ -3,8 +3,9 @@ import {
   getRemainingIdleMs,
   type CardActivity,
 } from '@lendcrate/domain';
+import {hasErrorCode} from '../utils/ApiError';
 import {exchangeCardToken, fetchTokenOwner, revokeTokens} from './authApi';
-import {signInWithCard} from './session';
+import {signInWithCard, signOut} from './session';
 import {getSessionState} from './sessionStore';
 import {readStoredValue, writeStoredValue} from './storage';
 
@@ -31,8 +32,19 @@ export async function fetchCardLabel(cardToken: string): Promise<string> {
   }
 }
 
+/** A refused card ends the previous card's session, or its holder would borrow under that name. */
 export async function startCardSession(cardToken: string): Promise<void> {
-  await signInWithCard(cardToken);
+  try {
+    await signInWithCard(cardToken);
+  } catch (error) {
+    if (
+      hasErrorCode(error, 'invalid_card') &&
+      getSessionState().session?.profile.userId === null
+    ) {
+      await signOut('cardRefused');
+    }
+    throw error;
+  }
   const {session} = getSessionState();
   if (session) {
     cardTokens.set(session.controller, cardToken);

@@ -19,6 +19,7 @@ import {
   updateSession,
   updateSessionState,
   type Session,
+  type SignOutReason,
 } from './sessionStore';
 import {
   readStoredValue,
@@ -83,13 +84,13 @@ async function activateSession(
   await startOfflineCache(profile.actorId, controller.signal);
   updateSessionState({
     session: {id: ++lastSessionId, profile, tokens, controller},
-    wasRevoked: false,
+    signOutReason: null,
   });
 }
 
-function deactivateSession(wasRevoked: boolean): void {
+function deactivateSession(signOutReason: SignOutReason): void {
   clearMemory();
-  updateSessionState({session: null, wasRevoked});
+  updateSessionState({session: null, signOutReason});
 }
 
 /** Replaces the current session, if any, without a signed-out state in between. */
@@ -108,7 +109,7 @@ async function replaceSession(
     await writeStoredValue(PROFILE_KEY, profile);
     await adapters.tokenStore.saveTokens(tokens);
   } catch (error) {
-    deactivateSession(false);
+    deactivateSession(null);
     throw error;
   }
   await activateSession(profile, tokens);
@@ -129,9 +130,9 @@ async function adoptStoredTokens(tokens: TokenPair | null): Promise<void> {
     ((await readStoredValue<Profile>(PROFILE_KEY)) ??
       // The token store is separate, and can outlive the stored profile.
       (await fetchTokenOwner(tokens).catch(() => null)));
-  const {session, wasRevoked} = getSessionState();
+  const {session, signOutReason} = getSessionState();
   if (!tokens || !profile) {
-    deactivateSession(wasRevoked);
+    deactivateSession(signOutReason);
   } else if (session?.profile.actorId === profile.actorId) {
     updateSession(session.id, {tokens});
   } else {
@@ -154,7 +155,7 @@ export async function restoreSession(
   sessionAdapters: SessionAdapters,
 ): Promise<void> {
   adapters = sessionAdapters;
-  deactivateSession(false);
+  deactivateSession(null);
   applyServerUrl(
     adapters.fixedServerUrl ?? (await readStoredValue<string>(SERVER_URL_KEY)),
   );
@@ -197,7 +198,7 @@ export function discardRefusedTokens(session: Session): Promise<void> {
     if (tokens && tokens.refreshToken !== session.tokens.refreshToken) {
       await adoptStoredTokens(tokens);
     } else {
-      deactivateSession(true);
+      deactivateSession('revoked');
       await clearDevice();
     }
   });
@@ -213,13 +214,13 @@ export async function signInWithCard(cardToken: string): Promise<void> {
 }
 
 /** Never rejects, and does not wait for the server. */
-export function signOut(): Promise<void> {
+export function signOut(reason: SignOutReason = null): Promise<void> {
   return enqueueChange(async () => {
     const {session} = getSessionState();
     if (session) {
       revokeSession(session);
     }
-    deactivateSession(false);
+    deactivateSession(reason);
     await clearDevice();
   });
 }

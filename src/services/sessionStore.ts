@@ -10,14 +10,16 @@ export interface Session {
   controller: AbortController;
 }
 
+/** Why the last session ended; null when that needs no explanation. */
+export type SignOutReason = 'revoked' | 'cardRefused' | null;
+
 interface SessionState {
   serverUrl: string | null;
   session: Session | null;
-  /** True when the server, not the user, ended the last session. */
-  wasRevoked: boolean;
+  signOutReason: SignOutReason;
 }
 
-let state: SessionState = {serverUrl: null, session: null, wasRevoked: false};
+let state: SessionState = {serverUrl: null, session: null, signOutReason: null};
 const listeners = new Set<() => void>();
 
 export function getSessionState(): SessionState {

@@ -132,7 +132,7 @@ test('card A borrows and returns by scanning, then card B finds nothing of A', a
   await expect.poll(() => readStorage(page)).not.toMatch(/Bruno|Atlas|tokens/);
 });
 
-test('a USB scanner works without a click, and its Enter switches card instead of pressing Borrow', async ({
+test('a USB scanner works without a click, its Enter does not press Borrow, and a refused card signs out', async ({
   page,
   server,
 }) => {
@@ -158,6 +158,13 @@ test('a USB scanner works without a click, and its Enter switches card instead o
   expect((await firstCard.get('/reservations')).body.data).toEqual([]);
   await sendKeystrokes('9780804429573');
   await expectToast(page, 'This group has no book with ISBN 9780804429573.');
+
+  await requireSuccess(
+    group.admin.post(`/cards/${firstCard.membershipId}/replace`),
+  );
+  await sendKeystrokes(firstCard.cardToken);
+  await expectSignedOut(page);
+  await expect(page.getByRole('alert')).toContainText('That card isn’t valid');
 });
 
 test('a card session warns, and ends after 2 minutes without input', async ({

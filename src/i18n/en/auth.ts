@@ -4,6 +4,8 @@ export const auth = {
   reasons: {
     JoinGroup: 'Sign in or sign up to accept your invitation.',
     ItemCode: 'Sign in, sign up or scan your card to open this item.',
+    cardRefused:
+      'That card isn’t valid, so nobody is signed in. Scan it again, or ask an admin for a new card.',
     revoked: 'You’ve been signed out. Please sign in again.',
   },
   mode: 'Sign in or sign up',

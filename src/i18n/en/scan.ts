@@ -52,7 +52,7 @@ export const scan = {
     bookNotFound: 'This group has no book with ISBN {{isbn}}.',
     alreadySignedIn: 'You’re signed in with this card. Now scan an item.',
     invalidToken:
-      'No card has this code. Check it and try again. If it’s an invitation, sign in with your email address first.',
+      'No card has this code. Check it, or ask an admin for a new card. If it’s an invitation, sign in with your email address first.',
     unknownToken: 'No card or invitation has this code. It may have expired.',
     serverRequired:
       'This phone has no server address yet. Scan the QR code itself, or go back and enter the address.',

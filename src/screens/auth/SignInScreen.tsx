@@ -16,16 +16,17 @@ import {useSession} from '../../context/SessionContext';
 import type {CodeRecipient} from '../../hooks/useAuth';
 import {getPendingRoute} from '../../navigation/pendingRoute';
 import type {ScreenProps} from '../../navigation/types';
+import type {SignOutReason} from '../../services/sessionStore';
 import {layoutStyles, sizes, spacing} from '../../theme';
 
 function getSignInReason(
-  wasRevoked: boolean,
-): 'JoinGroup' | 'ItemCode' | 'revoked' | null {
+  signOutReason: SignOutReason,
+): 'JoinGroup' | 'ItemCode' | SignOutReason {
   const pendingName = getPendingRoute()?.name;
   if (pendingName === 'JoinGroup' || pendingName === 'ItemCode') {
     return pendingName;
   }
-  return wasRevoked ? 'revoked' : null;
+  return signOutReason;
 }
 
 export default function SignInScreen({
@@ -33,11 +34,11 @@ export default function SignInScreen({
 }: ScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation();
   const {fixedServerUrl} = usePlatform();
-  const {serverUrl, wasRevoked} = useSession();
-  const reason = getSignInReason(wasRevoked);
+  const {serverUrl, signOutReason} = useSession();
+  const reason = getSignInReason(signOutReason);
   // Most invitees have no account, and signing up also signs in a known address.
   const [recipient, setRecipient] = useState<CodeRecipient>(
-    reason === 'JoinGroup' && !wasRevoked
+    reason === 'JoinGroup' && !signOutReason
       ? {email: '', displayName: ''}
       : {email: ''},
   );
@@ -70,7 +71,12 @@ export default function SignInScreen({
           <Text color="secondaryText" centered style={styles.tagline}>
             {t('auth.tagline')}
           </Text>
-          {reason && <Callout message={t(`auth.reasons.${reason}`)} />}
+          {reason && (
+            <Callout
+              tone={reason === 'cardRefused' ? 'error' : 'primary'}
+              message={t(`auth.reasons.${reason}`)}
+            />
+          )}
           {renderForm()}
           <Button
             variant="outlined"
