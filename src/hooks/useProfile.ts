@@ -28,5 +28,8 @@ export function useUpdateProfile(): ApiMutation<Profile, ProfileUpdate> {
 }
 
 export function useDeleteAccount(): ApiMutation<void> {
-  return useApiMutation({mutationFn: deleteAccount, onSuccess: signOut});
+  return useApiMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => signOut(),
+  });
 }
