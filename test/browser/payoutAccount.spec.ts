@@ -67,3 +67,18 @@ test("the editor prompts for a payout account, and shows the server's 422 beside
   await expect(getTextbox(page, 'Name')).toHaveValue('Van');
   expect(await listItemNames(group)).toEqual([]);
 });
+
+test('a priced item cannot be reserved without a payout account, and leads its admin to onboarding', async ({
+  page,
+  server,
+}) => {
+  const group = await server.createGroup();
+  const item = await group.createItem({price: 200});
+  await openAs(page, await group.addMember(), `items/${item.id}`);
+  await expect(page.getByText('Ask an admin to set up payouts.')).toBeVisible();
+  await expect(getButton(page, 'Reserve')).toBeDisabled();
+
+  await openAs(page, group.admin, `items/${item.id}`);
+  await getButton(page, 'Set up payouts').click();
+  await expect(page).toHaveURL(`/app/groups/${group.id}/settings`);
+});

@@ -61,6 +61,7 @@ export const calendarRoutes = {
       latestStartDate: getLatestStartDate(now, item.timeZone),
       borrowNow: proposal && convertToLocalPeriod(proposal),
       nextAvailableDate: nextAvailable?.startDate ?? null,
+      isPayoutMissing: false,
       reservations: reservations.map(reservation =>
         convertToReservation(context, reservation),
       ),

@@ -1,7 +1,6 @@
 import type {ItemLending} from '@lendcrate/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useItem} from '../../hooks/useItems';
 import type {ItemReference} from '../../services/lendingApi';
 import {Card} from '../common/Card';
 import {MonthCalendar} from '../common/MonthCalendar';
@@ -23,12 +22,7 @@ export function ItemCalendarCards({
   const [selectedDate, setSelectedDate] = useState(today);
   // today advances at midnight, and when a cached response is replaced.
   const date = selectedDate < today ? today : selectedDate;
-  const allowsHourly = useItem(item.itemId, item.qrCode).data?.hourly ?? false;
-  const {calendarProps, failedQuery} = useAvailabilityCalendar(
-    [item],
-    date,
-    allowsHourly,
-  );
+  const {calendarProps, failedQuery} = useAvailabilityCalendar([item], date);
 
   return (
     <>

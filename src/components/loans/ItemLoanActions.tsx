@@ -18,6 +18,7 @@ import {Icon} from '../common/Icon';
 import {QueryFallback} from '../common/QueryFallback';
 import {Text} from '../common/Text';
 import {Touchable} from '../common/Touchable';
+import {PayoutRequiredNote} from '../payments/PayoutRequiredNote';
 import {BorrowNowDialog} from './BorrowNowDialog';
 import {LoanActionButtons} from './LoanActionButtons';
 import {LoanStatus} from './LoanStatus';
@@ -39,6 +40,7 @@ export function ItemLoanActions(reference: ItemReference): ReactElement {
     reservations = [],
     borrowNow,
     nextAvailableDate,
+    isPayoutMissing,
     today,
   } = query.data ?? {};
   const hasReservations = reservations.length > 0;
@@ -74,7 +76,7 @@ export function ItemLoanActions(reference: ItemReference): ReactElement {
           variant={borrowNow || hasReservations ? 'outlined' : 'filled'}
           icon="event"
           title={t('loans.actions.reserve')}
-          disabled={!isOnline}
+          disabled={!isOnline || isPayoutMissing}
           onPress={() => navigation.navigate('Reserve', reference)}
         />
         {borrowNow && (
@@ -87,6 +89,7 @@ export function ItemLoanActions(reference: ItemReference): ReactElement {
           />
         )}
       </ButtonRow>
+      {isPayoutMissing && item && <PayoutRequiredNote item={item} />}
       {nextAvailableDate && nextAvailableDate !== today && !borrowNow ? (
         <Text color="secondaryText" centered>
           {t('loans.borrow.nextAvailable', {

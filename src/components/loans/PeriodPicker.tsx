@@ -34,7 +34,6 @@ export function PeriodPicker({
   const {calendarProps, failedQuery} = useAvailabilityCalendar(
     items,
     date ?? today,
-    allowsHourly,
   );
   const sharedProps = {...calendarProps, today, minDate: today};
 

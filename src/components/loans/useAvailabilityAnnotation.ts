@@ -5,17 +5,12 @@ import type {DayAnnotation} from '../common/calendarContext';
 /** The widest figure that fits under a day number. */
 const MAX_DISPLAYED_QTY = 99;
 
-type Availability = Pick<DayAvailability, 'availableQty'> & {
+type Availability = Pick<DayAvailability, 'availableQty' | 'hasFreeSlot'> & {
   isBlocked?: boolean;
 };
 
-/**
- * Returns a function that describes the most restrictive of one or more availabilities.
- * With isHourlyDay, availableQty is the minimum over a day's slots, so 0 can leave other slots free.
- */
-export function useAvailabilityAnnotation({
-  isHourlyDay = false,
-}: {isHourlyDay?: boolean} = {}): (
+/** Returns a function that describes the most restrictive of one or more availabilities. */
+export function useAvailabilityAnnotation(): (
   availabilities: Availability[],
 ) => DayAnnotation {
   const {t} = useTranslation();
@@ -26,10 +21,13 @@ export function useAvailabilityAnnotation({
     const qty = Math.min(
       ...availabilities.map(({availableQty}) => availableQty),
     );
-    if (qty === 0 && isHourlyDay) {
+    if (
+      qty === 0 &&
+      availabilities.every(day => day.availableQty > 0 || day.hasFreeSlot)
+    ) {
       return {
-        text: t('loans.calendar.busy'),
-        label: t('loans.calendar.busyLabel'),
+        text: t('loans.calendar.partlyBooked'),
+        label: t('loans.calendar.partlyBookedLabel'),
         color: 'warning',
       };
     }

@@ -19,7 +19,6 @@ interface AvailabilityCalendarState {
 export function useAvailabilityCalendar(
   items: ItemReference[],
   focusDate: string,
-  allowsHourly: boolean,
 ): AvailabilityCalendarState {
   const [browsed, setBrowsed] = useState({
     focusDate,
@@ -28,9 +27,7 @@ export function useAvailabilityCalendar(
   const month =
     browsed.focusDate === focusDate ? browsed.month : getMonth(focusDate);
   const {listAvailabilities, failedQuery} = useMonthAvailability(items, month);
-  const describeAvailability = useAvailabilityAnnotation({
-    isHourlyDay: allowsHourly,
-  });
+  const describeAvailability = useAvailabilityAnnotation();
 
   function getAnnotation(date: string): DayAnnotation | undefined {
     const availabilities = listAvailabilities(date);

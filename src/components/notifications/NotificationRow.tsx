@@ -41,7 +41,9 @@ export function NotificationRow({
 
   function handlePress(): void {
     if (reservationId) {
-      navigation.navigate('Reservation', {reservationId});
+      navigation.navigate(kind === 'message' ? 'Messages' : 'Reservation', {
+        reservationId,
+      });
     } else if (waitlistEntry) {
       navigation.navigate('Reserve', getWaitlistReserveParams(waitlistEntry));
     } else if (groupId) {

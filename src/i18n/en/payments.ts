@@ -57,6 +57,7 @@ export const payments = {
     replaceMessage:
       'Payments go to the new account as soon as it is ready, and the other admins are told.',
     unfinished: 'A payout account has been started but isn’t ready yet.',
+    required: 'Nobody can reserve this until the group has a payout account.',
     prompt:
       'Nobody can reserve a paid item until the group has a payout account. Save the item, then set one up in Group settings.',
     explanations: {

@@ -181,11 +181,10 @@ test('a film club imports its inventory, lends a camera kit and a paid van, and 
     await pressButtons(member, 'Notifications');
     await expect(member.getByText('Cinema camera is overdue')).toBeVisible();
     await member.getByText('Noor Haddad wrote about Cinema camera').click();
-    await getButton(member, 'Messages').click();
     await expect(
       member.getByText('We need the camera by Sunday.').last(),
     ).toBeVisible();
-    await closeScreens(member, 3);
+    await closeScreens(member, 2);
     await pressButtons(member, 'My loans, 2 due', 'Return all');
     await expect(getLoanRow(member, 'Cinema camera')).toContainText(
       'Waiting for admin',

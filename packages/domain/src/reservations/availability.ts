@@ -5,7 +5,7 @@ import {CHECKED_OUT_STATUSES} from './constants';
 import {isPastHourlyPeriod} from './dateLimits';
 import {createRefusal} from './refusals';
 import type {DayAvailability, SlotAvailability} from './responseSchemas';
-import {buildTimeline, getAvailability} from './timeline';
+import {buildTimeline, getAvailability, hasFreeInstant} from './timeline';
 import type {ItemSchedule} from './types';
 
 export function isAvailable(
@@ -78,13 +78,20 @@ export function listDayAvailability(
   {startDate, endDate}: DayPeriod,
 ): DayAvailability[] {
   const timeline = buildTimeline(schedule);
-  return listDates(startDate, endDate).map(date => ({
-    date,
-    ...getAvailability(
-      timeline,
-      getDayInterval({startDate: date, endDate: date}, schedule.item.timeZone),
-    ),
-  }));
+  const {item, now} = schedule;
+  return listDates(startDate, endDate).map(date => {
+    const day = getDayInterval({startDate: date, endDate: date}, item.timeZone);
+    return {
+      date,
+      ...getAvailability(timeline, day),
+      hasFreeSlot: item.hourly
+        ? hasFreeInstant(timeline, {
+            start: Math.max(day.start, now),
+            end: day.end,
+          })
+        : undefined,
+    };
+  });
 }
 
 /** The 30-minute slots of date that are not past. */

@@ -104,6 +104,8 @@ export const itemLendingSchema = z.object({
   borrowNow: localPeriodSchema.nullable(),
   /** The first day on which one unit is free throughout. */
   nextAvailableDate: dateSchema.nullable(),
+  /** The item has a price, and its owner group cannot take payments. */
+  isPayoutMissing: z.boolean(),
   /** The caller's open reservations of the item. */
   reservations: z.array(reservationSchema),
   /** The reservation that scanning the item picks up. */
@@ -115,6 +117,8 @@ const dayAvailabilitySchema = z.object({
   date: dateSchema,
   availableQty: z.int(),
   isBlocked: z.boolean(),
+  /** For hourly items: whether a unit is free in any slot that is not past. */
+  hasFreeSlot: z.boolean().optional(),
 });
 export type DayAvailability = z.output<typeof dayAvailabilitySchema>;
 
@@ -141,12 +145,14 @@ const scheduleEntrySchema = z.object({
 });
 export type ScheduleEntry = z.output<typeof scheduleEntrySchema>;
 
-export const dayScheduleSchema = dayAvailabilitySchema.extend({
-  /** The slots that are not past; empty unless the item is hourly. */
-  slots: z.array(slotAvailabilitySchema),
-  /** The first 100, by start. */
-  reservations: z.array(scheduleEntrySchema),
-});
+export const dayScheduleSchema = dayAvailabilitySchema
+  .omit({hasFreeSlot: true})
+  .extend({
+    /** The slots that are not past; empty unless the item is hourly. */
+    slots: z.array(slotAvailabilitySchema),
+    /** The first 100, by start. */
+    reservations: z.array(scheduleEntrySchema),
+  });
 export type DaySchedule = z.output<typeof dayScheduleSchema>;
 
 /** GET /reservations/:id/extension. */

@@ -132,6 +132,19 @@ export function findAvailabilityEnd(
   return shortage ? Math.max(shortage.start, interval.start) : interval.end;
 }
 
+/** Whether a unit is free at any instant of interval. */
+export function hasFreeInstant(
+  timeline: Timeline,
+  interval: Interval,
+): boolean {
+  return (
+    interval.start < interval.end &&
+    listSegments(timeline, interval).some(
+      segment => !segment.isBlocked && segment.remainingQty > 0,
+    )
+  );
+}
+
 export function isOverbooked(timeline: Timeline, interval: Interval): boolean {
   return listSegments(timeline, interval).some(
     segment => segment.remainingQty < 0,

@@ -62,7 +62,7 @@ function formatPeriod(
 /** The screen that a notification opens. */
 export function buildNotificationUrl(
   publicUrl: string,
-  {reservationId, groupId, waitlistEntry}: Notification,
+  {kind, reservationId, groupId, waitlistEntry}: Notification,
 ): string {
   if (waitlistEntry) {
     const fields = [
@@ -82,7 +82,7 @@ export function buildNotificationUrl(
     return `${publicUrl}/app/items/${waitlistEntry.itemId}/reserve?${query}`;
   }
   return reservationId
-    ? `${publicUrl}/app/reservations/${reservationId}`
+    ? `${publicUrl}/app/reservations/${reservationId}${kind === 'message' ? '/messages' : ''}`
     : `${publicUrl}/app/groups/${groupId}/settings`;
 }
 

@@ -14,7 +14,7 @@ describe('GET /items/:id/availability', () => {
   const buildPath = (item, query) =>
     `/items/${item.id}/availability?${new URLSearchParams(query)}`;
 
-  it("lists each day's minimum, and 0 when blocked", async () => {
+  it("lists each day's minimum, 0 when blocked, and whether a slot is free", async () => {
     const {admin, member, item, createReservation} = await createLendingFixture(
       server,
       {stock: 3, hourly: true},
@@ -23,13 +23,15 @@ describe('GET /items/:id/availability', () => {
     await createReservation(buildDays(2, 3));
     await createReservation({...buildHours(3, '23:30', '24:00'), qty: 2});
     await admin.post(`/items/${item.id}/blocked-ranges`, buildDays(5));
+    await createReservation({...buildDays(6), qty: 3});
     expect(
-      (await member.get(buildPath(item, buildDays(2, 5)))).body.data,
+      (await member.get(buildPath(item, buildDays(2, 6)))).body.data,
     ).toEqual([
-      {date: getDate(2), availableQty: 2, isBlocked: false},
-      {date: getDate(3), availableQty: 0, isBlocked: false},
-      {date: getDate(4), availableQty: 3, isBlocked: false},
-      {date: getDate(5), availableQty: 0, isBlocked: true},
+      {date: getDate(2), availableQty: 2, isBlocked: false, hasFreeSlot: true},
+      {date: getDate(3), availableQty: 0, isBlocked: false, hasFreeSlot: true},
+      {date: getDate(4), availableQty: 3, isBlocked: false, hasFreeSlot: true},
+      {date: getDate(5), availableQty: 0, isBlocked: true, hasFreeSlot: false},
+      {date: getDate(6), availableQty: 0, isBlocked: false, hasFreeSlot: false},
     ]);
   });
 

@@ -24,6 +24,7 @@ import {listBorrowerItemDetails, listDayDetails} from './queries';
 import {
   getPeriodWindow,
   getReservableWindow,
+  isPayoutMissing,
   loadVisibleSchedule,
 } from './scheduleService';
 
@@ -111,6 +112,7 @@ export async function getItemLending(
     borrowNow: proposal && convertToLocalPeriod(proposal),
     nextAvailableDate:
       nextAvailable && convertToLocalPeriod(nextAvailable).startDate,
+    isPayoutMissing: isPayoutMissing(context, item),
     reservations: ownDetails.map(details =>
       convertToReservation(context, caller, details),
     ),

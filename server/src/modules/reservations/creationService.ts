@@ -28,6 +28,7 @@ import {convertToPeriodColumns, convertToReservation} from './converters';
 import {type ReservationDetails} from './queries';
 import type {LendingItem} from './scheduleQueries';
 import {
+  isPayoutMissing,
   getPeriodWindow,
   getReservableWindow,
   loadSchedule,
@@ -75,7 +76,7 @@ export async function evaluateRequest(
     );
   }
   const fee = calculateFee(item, request);
-  if (fee > 0 && !(item.isPayoutReady && context.paymentGateway)) {
+  if (isPayoutMissing(context, item)) {
     throw createRefusal(
       item,
       'payout_account_not_ready',

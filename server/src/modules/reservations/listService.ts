@@ -8,19 +8,17 @@ import {
 import type {Caller} from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
 import {buildPage} from '../../database/pagination';
-import {requireReservationAccess} from './access';
 import {convertToReservation} from './converters';
 import {countLoans, getSortKey, listReservationPage} from './listQueries';
 import type {ReservationScope} from './queries';
-import {getReservationDetails} from './service';
+import {getVisibleReservation} from './service';
 
 export async function getReservation(
   context: ServiceContext,
   caller: Caller,
   reservationId: string,
 ): Promise<Reservation> {
-  const details = await getReservationDetails(context, reservationId);
-  requireReservationAccess(caller, details.reservation);
+  const details = await getVisibleReservation(context, caller, reservationId);
   return convertToReservation(context, caller, details);
 }
 

@@ -14,7 +14,11 @@ import {hasGroupPermission, type Caller} from '../../core/caller';
 import type {ServiceContext} from '../../core/context';
 import {createBorrower, identifyBorrower, type Borrower} from './access';
 import {lockBorrowerAndItem} from './lockQueries';
-import {findSchedule, type ScheduleRow} from './scheduleQueries';
+import {
+  findSchedule,
+  type LendingItem,
+  type ScheduleRow,
+} from './scheduleQueries';
 
 export type Schedule = ScheduleRow & Pick<ItemSchedule, 'now'>;
 
@@ -108,4 +112,12 @@ export async function lockVisibleSchedule(
           access,
         );
   return lockSchedule(context, borrower, itemId, window);
+}
+
+/** Whether item has a price that its owner group cannot collect. */
+export function isPayoutMissing(
+  {paymentGateway}: ServiceContext,
+  item: LendingItem,
+): boolean {
+  return Boolean(item.price) && !(item.isPayoutReady && paymentGateway);
 }
