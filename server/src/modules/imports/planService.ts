@@ -74,10 +74,8 @@ export async function applyPlan(
         const changes = changesById.get(item.id);
         return changes ? {item, changes: resolveFolder(changes)} : [];
       }),
-      {source: 'import', confirmConflicts},
+      {confirmConflicts},
     );
   }
-  await createItems(context, group, generateNewValues(), {
-    source: 'import',
-  });
+  await createItems(context, group, generateNewValues());
 }

@@ -13,7 +13,7 @@ import {
   checkReservationConflicts,
   type ItemReduction,
 } from '../reservations/conflictService';
-import type {ItemChange, ItemEvents} from './events';
+import type {ItemChange} from './events';
 import {
   insertItemGroups,
   refreshItemGroups,
@@ -30,10 +30,8 @@ export interface ItemValues extends ItemSettings {
 }
 
 type OwnerGroup = Pick<GroupRow, 'id' | 'currency' | 'timeZone'>;
-type Source = ItemEvents['itemsChanged']['source'];
 
 interface UpdateOptions {
-  source: Source;
   confirmConflicts?: boolean;
   /** Checked together with the lowered stocks, so one request gives one list of conflicts. */
   otherReductions?: ItemReduction[];
@@ -53,7 +51,6 @@ export async function createItems(
   context: ServiceContext,
   ownerGroup: OwnerGroup,
   itemValues: Iterable<ItemValues>,
-  {source}: {source: Source},
 ): Promise<ItemChange['item'][]> {
   const {db, clock, actorId} = context;
   if (actorId === null) {
@@ -98,7 +95,6 @@ export async function createItems(
   if (createdItems.length > 0) {
     await publishEvent(context, 'itemsChanged', {
       ownerGroupId: ownerGroup.id,
-      source,
       changes: createdItems.map(item => ({action: 'created', item})),
     });
   }
@@ -138,7 +134,7 @@ export async function updateItems(
   context: ServiceContext,
   ownerGroup: OwnerGroup,
   updates: readonly {item: ItemRow; changes: Partial<ItemValues>}[],
-  {source, confirmConflicts, otherReductions = []}: UpdateOptions,
+  {confirmConflicts, otherReductions = []}: UpdateOptions,
 ): Promise<void> {
   const {db} = context;
   const folderIdsByItemId = await selectFolderIdsByItemId(
@@ -187,7 +183,6 @@ export async function updateItems(
   );
   await publishEvent(context, 'itemsChanged', {
     ownerGroupId: ownerGroup.id,
-    source,
     changes: results.map(result => ({action: 'updated', ...result})),
   });
 }

@@ -12,7 +12,6 @@ export async function publishItemChanges(
   if (changes.length > 0) {
     await publishEvent(context, 'itemsChanged', {
       ownerGroupId: item.ownerGroupId,
-      source: 'editor',
       changes: changes.map(change => ({...change, item})),
     });
   }

@@ -58,12 +58,9 @@ export async function createItem(
 ): Promise<Item> {
   const ownerGroup = await lockGroup(context, groupIds[0]!, 'key share');
   const values = await resolveItemValues(context, ownerGroup, fields, null);
-  const [row] = await createItems(
-    context,
-    ownerGroup,
-    [{...DEFAULT_ITEM_SETTINGS, ...values, name: fields.name}],
-    {source: 'editor'},
-  );
+  const [row] = await createItems(context, ownerGroup, [
+    {...DEFAULT_ITEM_SETTINGS, ...values, name: fields.name},
+  ]);
   const item = await lockItem(context, row!.id);
   await replaceItemGroups(context, caller, item, groupIds);
   await replaceBlockedRanges(context, item, blockedRanges);
@@ -87,7 +84,6 @@ export async function updateItem(
   const otherReductions =
     blockedRanges && (await replaceBlockedRanges(context, item, blockedRanges));
   await updateItems(context, ownerGroup, [{item, changes}], {
-    source: 'editor',
     confirmConflicts,
     otherReductions,
   });

@@ -26,7 +26,6 @@ export interface ItemEvents {
   /** Published once per batch, never per row of an import. A handler refuses the write by throwing. */
   itemsChanged: {
     ownerGroupId: string;
-    source: 'editor' | 'import';
     changes: ItemChange[];
   };
 }

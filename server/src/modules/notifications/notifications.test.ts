@@ -69,9 +69,6 @@ it('notifies the other party of messages, returns, conflicts and cancellations',
     await createLendingFixture(server, {userReturn: false, maxDays: 2});
   const loan = await createLoan();
   await requestAction(loan, 'messages', admin, {text: 'Bring the plate'});
-  expect((await server.listMails(member.email))[0].text).toContain(
-    `/app/reservations/${loan.id}/messages`,
-  );
   await requestAction(loan, 'messages', member, {text: 'Will do'});
   await requestAction(loan, 'return');
   await requestAction(loan, 'condition', member, {text: 'Loose leg'});
@@ -99,7 +96,7 @@ it('notifies the other party of messages, returns, conflicts and cancellations',
     'reserved',
   ]);
   expect((await deliverMails(member)).map(mail => mail.text).join()).toContain(
-    '> Bring the plate',
+    `> Bring the plate\n${server.url}/app/reservations/${loan.id}/messages`,
   );
 });
 
