@@ -1,10 +1,11 @@
-import type {
-  GroupLoanQuery,
-  LendInput,
-  LoanSummary,
-  Reservation,
-  ReservationView,
-  ScannedReturn,
+import {
+  STATUSES_BY_VIEW,
+  type GroupLoanQuery,
+  type LendInput,
+  type LoanSummary,
+  type Reservation,
+  type ReservationView,
+  type ScannedReturn,
 } from '@lendcrate/domain';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {
@@ -29,11 +30,13 @@ export function useGroupLoans(
   groupId: string,
   view: ReservationView,
   filters: GroupLoanFilters,
+  enabled = true,
 ): PagedQuery<Reservation> {
   return usePagedQuery({
     queryKey: [...reservationListsQueryKey, groupId, view, filters],
     fetchPage: (cursor, signal) =>
       fetchGroupLoans(groupId, {...filters, view, cursor}, signal),
+    enabled,
     staleTime: 0,
     refetchInterval: view !== 'history' && LOAN_REFETCH_INTERVAL_MS,
   });
@@ -48,6 +51,47 @@ export function useGroupLoanSummary(
     staleTime: 0,
     refetchInterval: LOAN_REFETCH_INTERVAL_MS,
   });
+}
+
+export function hasLoanFilters({
+  borrowerId,
+  itemId,
+}: GroupLoanFilters): boolean {
+  return Boolean(borrowerId || itemId);
+}
+
+/** Without filters, counts only what needs an admin; with them, every open view, if one page holds all matches. */
+export function useGroupLoanCounts(
+  groupId: string,
+  filters: GroupLoanFilters,
+): {
+  countsByView: Partial<Record<ReservationView, number>>;
+  refetch: () => unknown;
+} {
+  const summary = useGroupLoanSummary(groupId);
+  const matches = useGroupLoans(
+    groupId,
+    'open',
+    filters,
+    hasLoanFilters(filters),
+  );
+  if (!hasLoanFilters(filters)) {
+    return {
+      countsByView: {
+        overdue: summary.data?.overdueCount,
+        toConfirm: summary.data?.toConfirmCount,
+      },
+      refetch: summary.refetch,
+    };
+  }
+  const entries = Object.entries(STATUSES_BY_VIEW).map(([view, statuses]) => [
+    view,
+    matches.data?.filter(({status}) => statuses.includes(status)).length,
+  ]);
+  return {
+    countsByView: matches.hasNextPage ? {} : Object.fromEntries(entries),
+    refetch: matches.refetch,
+  };
 }
 
 export function useLendItem(

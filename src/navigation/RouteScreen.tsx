@@ -5,6 +5,7 @@ import {ScreenStatusBar} from '../components/app/ScreenStatusBar';
 import {KeyboardScanHandler} from '../components/scan/KeyboardScanHandler';
 import {useSession} from '../context/SessionContext';
 import {AccessGuard} from './AccessGuard';
+import {FocusRestorer} from './FocusRestorer';
 import {LazyScreen} from './LazyScreen';
 import {routes} from './routes';
 import type {RouteName, ScreenProps} from './types';
@@ -21,7 +22,9 @@ export function RouteScreen(props: ScreenProps<RouteName>): ReactElement {
       {acceptsCards && <KeyboardScanHandler />}
       <ScreenErrorBoundary>
         <AccessGuard route={props.route}>
-          <LazyScreen {...props} />
+          <FocusRestorer>
+            <LazyScreen {...props} />
+          </FocusRestorer>
         </AccessGuard>
       </ScreenErrorBoundary>
     </>

@@ -1,4 +1,4 @@
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * Resolves with request's result, but not before DOUBLE_TAP_INTERVAL_MS. The second tap of a

@@ -32,4 +32,8 @@ test("an admin opens an item's loan history and filters by borrower", async ({
   await page.reload();
   await getButton(page, 'Clear filters').click();
   await expect(getLoanRow(page, 'Globe')).toHaveText([/Mina/]);
+
+  await page.goto(`/app/items/${globe.id}`);
+  await getButton(page, 'Loan history').click();
+  await expect(page.getByRole('tab', {selected: true})).toHaveText('On loan1');
 });

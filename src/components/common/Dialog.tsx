@@ -3,12 +3,13 @@ import {
   createContext,
   useContext,
   useEffect,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {Platform, ScrollView, View} from 'react-native';
 import {
   createThemedStyles,
   layoutStyles,
@@ -16,6 +17,7 @@ import {
   sizes,
   spacing,
 } from '../../theme';
+import {DOUBLE_TAP_INTERVAL_MS} from '../../utils/doubleTap';
 import {Callout} from './Callout';
 import {DialogWarningContext} from './dialogWarningContext';
 import {IconButton} from './IconButton';
@@ -32,6 +34,12 @@ interface DialogProps {
   /** Set to false when the content is a list. */
   scrollable?: boolean;
 }
+
+// With any tabIndex, react-native-web's focus trap would select the backdrop.
+const backdropProps: object = {
+  accessible: false,
+  tabIndex: Platform.OS === 'web' ? null : -1,
+};
 
 /** Tells the enclosing Dialog that a nested one covers it. */
 const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(
@@ -51,13 +59,22 @@ export function Dialog({
   const warning = useContext(DialogWarningContext);
   const setIsParentCovered = useContext(SetCoveredContext);
   const [isCovered, setIsCovered] = useState(false);
+  const openedAtMs = useRef(0);
 
   useEffect(() => {
     if (visible) {
+      openedAtMs.current = Date.now();
       setIsParentCovered?.(true);
       return () => setIsParentCovered?.(false);
     }
   }, [visible, setIsParentCovered]);
+
+  // The second tap of a double tap on the opening button lands on the backdrop.
+  function handleBackdropPress(): void {
+    if (Date.now() - openedAtMs.current > DOUBLE_TAP_INTERVAL_MS) {
+      onClose();
+    }
+  }
 
   if (!visible) {
     return null;
@@ -70,11 +87,12 @@ export function Dialog({
         aria-hidden={isCovered}
         statusBarTranslucent
         supportedOrientations={['portrait', 'landscape']}
-        onBackdropPress={onClose}
-        pressableProps={{accessible: false, tabIndex: -1}}
+        onBackdropPress={handleBackdropPress}
+        pressableProps={backdropProps}
         backdropStyle={styles.backdrop}
         overlayStyle={styles.dialog}>
-        <View style={styles.header}>
+        {/* Takes the initial focus, so that neither Enter nor an on-screen keyboard is triggered. */}
+        <View tabIndex={-1} style={styles.header}>
           <Text
             variant="title"
             role="heading"
@@ -125,6 +143,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.dialog,
   },
   header: {
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.lg,

@@ -6,6 +6,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {spacing} from '../../theme';
 import {BorderedRow} from '../common/BorderedRow';
+import {Callout} from '../common/Callout';
 import {Text} from '../common/Text';
 import {PaymentBadge} from './PaymentBadge';
 import {RefundButton} from './RefundButton';
@@ -14,7 +15,8 @@ export function PaymentRow({payment}: {payment: Payment}): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatMoney, formatInstant} = useFormatters();
-  const {amount, settlementFee, currency, reservationId} = payment;
+  const {amount, settlementFee, currency, reservationId, refundStatus} =
+    payment;
   return (
     <BorderedRow
       title={payment.itemName}
@@ -28,14 +30,24 @@ export function PaymentRow({payment}: {payment: Payment}): ReactElement {
           <PaymentBadge payment={payment} />
         </View>
       }>
-      <Text variant="caption">
-        {payment.refundStatus === 'succeeded'
-          ? t('payments.noSettlement')
-          : t('payments.settlement', {
-              fee: formatMoney(settlementFee, currency),
-              net: formatMoney(amount - settlementFee, currency),
-            })}
-      </Text>
+      {refundStatus === null && (
+        <Text variant="caption">
+          {t('payments.settlement', {
+            fee: formatMoney(settlementFee, currency),
+            net: formatMoney(amount - settlementFee, currency),
+          })}
+        </Text>
+      )}
+      {refundStatus !== null && (
+        <Text variant="caption">
+          {refundStatus === 'succeeded'
+            ? t('payments.noSettlement')
+            : t(`payments.refundNotes.${refundStatus}`)}
+        </Text>
+      )}
+      {payment.canRefund && refundStatus === null && (
+        <Callout tone="warning" message={t('payments.refund.decision')} />
+      )}
       {payment.canRefund && <RefundButton payment={payment} />}
     </BorderedRow>
   );

@@ -42,6 +42,8 @@ export const payments = {
   refund: {
     start: 'Refund',
     retry: 'Retry refund',
+    decision:
+      'This was cancelled after it started, so the item may have been used. The group keeps the payment unless you refund it.',
     confirmTitle: 'Refund {{amount}}?',
     confirmMessage:
       'The full amount goes back to the borrower’s card. This can’t be undone.',

@@ -45,6 +45,8 @@ export const payments: typeof en = {
   refund: {
     start: '返金する',
     retry: '返金を再試行',
+    decision:
+      '予約期間の開始後にキャンセルされたため、利用された可能性があります。返金しなければ、グループの受取になります。',
     confirmTitle: '{{amount}} を返金しますか？',
     confirmMessage:
       '借りた人のカードに全額を返金します。この操作は取り消せません。',

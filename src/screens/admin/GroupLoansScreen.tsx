@@ -1,5 +1,4 @@
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import type {ReservationView} from '@lendcrate/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipStrip} from '../../components/common/ChipStrip';
@@ -10,7 +9,11 @@ import {Tabs} from '../../components/common/Tabs';
 import {GroupLoanFilterBar} from '../../components/loans/GroupLoanFilterBar';
 import {LoanRow} from '../../components/loans/LoanRow';
 import {OfflineNote} from '../../components/loans/OfflineNote';
-import {useGroupLoans, useGroupLoanSummary} from '../../hooks/useGroupLoans';
+import {
+  hasLoanFilters,
+  useGroupLoanCounts,
+  useGroupLoans,
+} from '../../hooks/useGroupLoans';
 import type {ScreenProps} from '../../navigation/types';
 
 const VIEWS = [
@@ -28,14 +31,18 @@ export default function GroupLoansScreen({
   const {t} = useTranslation();
   const {groupId, borrowerId, itemId} = route.params;
   const filters = {borrowerId, itemId};
-  const isFiltered = Boolean(borrowerId || itemId);
-  const view = VIEWS.find(name => name === route.params.tab) ?? VIEWS[0];
+  const isFiltered = hasLoanFilters(filters);
+  const {countsByView, refetch: refetchCounts} = useGroupLoanCounts(
+    groupId,
+    filters,
+  );
+  const defaultView = countsByView.active === 0 ? 'history' : 'active';
+  const view = VIEWS.find(name => name === route.params.tab) ?? defaultView;
   const query = useGroupLoans(groupId, view, filters);
-  const summary = useGroupLoanSummary(groupId);
-  const countsByView: Partial<Record<ReservationView, number>> = {
-    overdue: summary.data?.overdueCount,
-    toConfirm: summary.data?.toConfirmCount,
-  };
+
+  function changeFilters(changes: Partial<typeof filters>): void {
+    navigation.setParams({...changes, tab: view});
+  }
 
   return (
     <GestureHandlerRootView>
@@ -44,7 +51,7 @@ export default function GroupLoansScreen({
         options={VIEWS.map(name => ({
           value: name,
           label: t(`loans.group.tabs.${name}`),
-          count: isFiltered ? undefined : countsByView[name],
+          count: countsByView[name],
           urgent: name === 'overdue',
         }))}
         value={view}
@@ -53,7 +60,7 @@ export default function GroupLoansScreen({
       <PagedList
         key={view}
         query={query}
-        onRefresh={summary.refetch}
+        onRefresh={refetchCounts}
         header={
           <>
             <ChipStrip>
@@ -71,8 +78,9 @@ export default function GroupLoansScreen({
             {(isFiltered || query.data?.length !== 0) && (
               <GroupLoanFilterBar
                 groupId={groupId}
+                loans={query.rows}
                 filters={filters}
-                onChange={navigation.setParams}
+                onChange={changeFilters}
               />
             )}
             <OfflineNote />
@@ -91,7 +99,7 @@ export default function GroupLoansScreen({
                 title: t('items.list.clearFilters'),
                 variant: 'outlined',
                 onPress: () =>
-                  navigation.setParams({
+                  changeFilters({
                     borrowerId: undefined,
                     itemId: undefined,
                   }),

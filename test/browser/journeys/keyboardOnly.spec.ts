@@ -39,7 +39,7 @@ async function submitText(field, text) {
   await field.page().keyboard.type(`${text}\n`);
 }
 
-test('signs in, adds an item, reserves, picks up and returns it by keyboard only', async ({
+test('signs in, adds an item, reserves, picks up, returns and borrows it by keyboard only', async ({
   page,
   server,
 }) => {
@@ -77,4 +77,13 @@ test('signs in, adds an item, reserves, picks up and returns it by keyboard only
   await expectToast(page, /Picked up Tripod\. Return it by .*3 Mar/);
   await pressWithKeyboard(getButton(page, 'Return'));
   await expect(page.getByText('Returned', {exact: true})).toBeVisible();
+
+  await page.goBack();
+  await expect(getButton(page, 'Reserve')).toBeFocused();
+  await pressWithKeyboard(getButton(page, 'Borrow now'));
+  await expect(page.locator(':focus')).toHaveText('Borrow Tripod');
+  await pressWithKeyboard(getButton(page, 'Borrow'));
+  await expect(getButton(page, 'Return')).toBeVisible();
+  await page.goBack();
+  await expect(getItemRows(page)).toBeFocused();
 });

@@ -55,6 +55,15 @@ export function getLocalTime(instant: number, timeZone: string): string {
   );
 }
 
+/** `YYYY-MM-DD HH:mm`. UTC offsets are whole quarter hours, so one conversion serves 15 minutes. */
+export function getLocalDateTime(instant: number, timeZone: string): string {
+  const epochMinute = Math.floor(instant / MINUTE_MS);
+  const extraMinutes = epochMinute % 15;
+  const text = formatEpochMinute(epochMinute - extraMinutes, timeZone);
+  const minute = Number(text.slice(14, 16)) + extraMinutes;
+  return text.slice(0, 14).replace('T', ' ') + String(minute).padStart(2, '0');
+}
+
 /** The first instant of date, which is not 00:00 where a transition skips midnight. */
 export function getDayStart(date: string, timeZone: string): number {
   return parseLocalDateTime(date, timeZone);

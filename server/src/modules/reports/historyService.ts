@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {
   formatMajorUnits,
+  getLocalDateTime,
   OPEN_STATUSES,
   RESERVATION_STATUSES,
 } from '@lendcrate/domain';
@@ -31,6 +32,7 @@ const HEADERS = [
   'fee',
   'currency',
   'conditionNote',
+  'timeZone',
 ];
 
 function convertHistoryRow(row: HistoryRow): CsvRow {
@@ -45,12 +47,14 @@ function convertHistoryRow(row: HistoryRow): CsvRow {
     endDate,
     startTime,
     endTime,
-    row.pickedUpAt?.toISOString() ?? null,
-    row.returnedAt?.toISOString() ?? null,
+    ...[row.pickedUpAt, row.returnedAt].map(
+      instant => instant && getLocalDateTime(instant.getTime(), row.timeZone),
+    ),
     row.cancelReason,
     formatMajorUnits(row.fee, row.currency),
     row.currency,
     row.conditionNote,
+    row.timeZone,
   ];
 }
 

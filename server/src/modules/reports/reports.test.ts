@@ -84,8 +84,12 @@ it("exports a shared item's loans to the owner group, and only its own to the ot
   expect((await fetchReport(otherGroup)).mostBorrowed).toEqual([]);
 });
 
-it('exports each of 2,500 loans with equal sort times once', async () => {
-  const {group, createLoan} = await createLendingFixture(server);
+it('exports each of 2,500 loans with equal sort times once, in local time', async () => {
+  const {group, createLoan} = await createLendingFixture(
+    server,
+    {},
+    {timeZone: 'Asia/Kathmandu'},
+  );
   const loan = await createLoan();
   const copiedColumns = `item_id, group_id, owner_group_id, borrower_id, qty, start_at, end_at,
     grace_start_at, grace_end_at, is_hourly, time_zone, fee, currency, created_at`;
@@ -102,7 +106,10 @@ it('exports each of 2,500 loans with equal sort times once', async () => {
   expect(returnedRows.map(({id}) => id)).toEqual(
     copies.map(({id}) => id).sort(),
   );
-  expect(returnedRows.at(-1)).toMatchObject({returnedAt, pickedUpAt: ''});
+  expect(returnedRows.at(-1)).toMatchObject({
+    returnedAt: '2027-03-02 16:05',
+    pickedUpAt: '',
+  });
 });
 
 it('exports a loan whose return is rejected during the download', async () => {

@@ -49,9 +49,7 @@ export function ItemAdminActions({
       <Pill
         icon="history"
         title={t('items.detail.loanHistory')}
-        onPress={() =>
-          navigation.navigate('GroupLoans', {...params, tab: 'history'})
-        }
+        onPress={() => navigation.navigate('GroupLoans', params)}
       />
     </View>
   );
