@@ -1,5 +1,6 @@
 import {createFolder, listItemNames} from '../support/items';
-import {buildDays, createLendingFixture} from '../support/lending';
+import {createLendingFixture} from '../support/lending';
+import {buildDays} from '../support/periods';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {buildImageFile, pickImages} from './images';
 import {expectItemNames, getItemRows, openItem} from './itemControls';

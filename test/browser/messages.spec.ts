@@ -1,5 +1,6 @@
 import {requireSuccess} from '../../dev/apiClient';
-import {buildDays, createLendingFixture} from '../support/lending';
+import {createLendingFixture} from '../support/lending';
+import {buildDays} from '../support/periods';
 import {getButton} from './controls';
 import {expect, expectNoAxeViolations, openAs, test} from './fixtures';
 import {buildImageFile, expectImageWidth, pickImages} from './images';

@@ -1,8 +1,5 @@
-import {
-  buildDays,
-  createLendingFixture,
-  getTimestamp,
-} from '../support/lending';
+import {createLendingFixture} from '../support/lending';
+import {buildDays, getTimestamp} from '../support/periods';
 import {expect, openAs, test} from './fixtures';
 
 test('a reminder is counted as unread, opens its reservation, and can be unsubscribed from', async ({

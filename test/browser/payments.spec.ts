@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@lendcrate/domain';
 import {completeOnboarding} from '../../dev/paymentPages';
-import {createLendingFixture, getTimestamp} from '../support/lending';
+import {createLendingFixture} from '../support/lending';
+import {getTimestamp} from '../support/periods';
 import {
   createPaidFixture,
   createUnpaidFixture,

@@ -3,7 +3,7 @@ import {readFileSync} from 'node:fs';
 import {expect, it} from 'vitest';
 import {buildFileForm} from '../../dev/apiClient';
 import {listItemNames} from '../support/items';
-import {buildDays} from '../support/lending';
+import {buildDays} from '../support/periods';
 import {buildErrorResponse, describeContract} from './describeContract';
 import {setUpGroup} from './publicApi';
 

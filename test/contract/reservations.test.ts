@@ -5,7 +5,7 @@ import {
 } from '@lendcrate/domain';
 import {expect, it} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
-import {buildDays} from '../support/lending';
+import {buildDays} from '../support/periods';
 import {buildErrorResponse, describeContract} from './describeContract';
 import {setUpGroup} from './publicApi';
 

@@ -1,5 +1,6 @@
 import {completeOnboarding, submitCheckout} from '../../dev/paymentPages';
-import {buildDays, createLendingFixture} from './lending';
+import {createLendingFixture} from './lending';
+import {buildDays} from './periods';
 
 /** A pending_payment reservation of days 10 and 11 at price 200. */
 export async function createUnpaidFixture(server) {

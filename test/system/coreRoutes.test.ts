@@ -3,7 +3,8 @@ import {expect, it} from 'vitest';
 import {buildFileForm, createApiClient} from '../../dev/apiClient';
 import {createImage} from '../support/images';
 import {createItemBatch} from '../support/items';
-import {buildDays, createLendingFixture, getDate} from '../support/lending';
+import {createLendingFixture} from '../support/lending';
+import {buildDays, getDate} from '../support/periods';
 import {useTestServer} from '../support/useTestServer';
 
 const TOKEN_FIELDS = 'accessToken refreshToken';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {expect, it} from 'vitest';
 import {waitForIdleQueue} from '../../dev/jobControl';
 import {completeOnboarding} from '../../dev/paymentPages';
-import {buildDays, getDate} from '../support/lending';
+import {buildDays, getDate} from '../support/periods';
 import {getProcessorAmounts} from '../support/payments';
 import {useTestServer} from '../support/useTestServer';
 import {isCheckedOut, LendingModel, listDays, sumQty} from './LendingModel';

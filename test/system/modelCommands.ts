@@ -1,6 +1,6 @@
 import {requireSuccess} from '../../dev/apiClient';
 import {submitCheckout} from '../../dev/paymentPages';
-import {buildDays, getDate} from '../support/lending';
+import {buildDays, getDate} from '../support/periods';
 import {isCheckedOut} from './LendingModel';
 
 /** Every clock step is a multiple of 7 minutes, so no elapsed time equals the 15- or the 60-minute limit. */

@@ -1,5 +1,5 @@
 import {CARD_GRID} from '@lendcrate/domain';
-import {getTimestamp} from '../../support/lending';
+import {getTimestamp} from '../../support/periods';
 import {test} from '../fakeCamera';
 import {uploadFile} from '../files';
 import {expect} from '../fixtures';

@@ -1,5 +1,5 @@
 import {LABEL_STOCKS} from '@lendcrate/domain';
-import {getTimestamp} from '../../support/lending';
+import {getTimestamp} from '../../support/periods';
 import {decodeQrCodes} from '../../support/pdf';
 import {test} from '../fakeCamera';
 import {uploadFile} from '../files';

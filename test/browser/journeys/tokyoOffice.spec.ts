@@ -1,5 +1,5 @@
 import {readSample} from '../../fixtures/imports/samples';
-import {getTimestamp} from '../../support/lending';
+import {getTimestamp} from '../../support/periods';
 import {readDownload, uploadFile} from '../files';
 import {expect, test} from '../fixtures';
 import {expectToast, getButton, getTextbox, selectTab} from '../controls';

@@ -1,9 +1,6 @@
 import {expect, it} from 'vitest';
-import {
-  buildDays,
-  buildHours,
-  buildState,
-} from '../../../../test/support/lending';
+import {buildState} from '../../../../test/support/schedules';
+import {buildDays, buildHours} from '../../../../test/support/periods';
 import {REMINDER_KINDS} from './kinds';
 import {calculateAlertTime, calculateReminderTimes} from './reminders';
 

@@ -1,11 +1,11 @@
 import {describe, expect, it} from 'vitest';
+import {captureError} from '../../../../test/support/outcomes';
+import {buildSchedule} from '../../../../test/support/schedules';
 import {
   buildDays,
   buildHours,
-  buildSchedule,
-  captureError,
   getTimestamp,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {getInterval} from '../time';
 import {
   checkAvailability,

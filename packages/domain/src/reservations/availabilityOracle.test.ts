@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
-import {buildSchedule} from '../../../../test/support/lending';
+import {buildSchedule} from '../../../../test/support/schedules';
 import {
   createScenarioArbitrary,
   TRANSITION_DATES,

@@ -1,10 +1,10 @@
 import {expect, it} from 'vitest';
+import {buildState} from '../../../../test/support/schedules';
 import {
   buildDays,
   buildHours,
-  buildState,
   getTimestamp,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {listReservationActions} from './actions';
 
 it.each([

@@ -1,11 +1,10 @@
 import {describe, expect, it} from 'vitest';
+import {buildSchedule, buildState} from '../../../../test/support/schedules';
 import {
   buildDays,
   buildHours,
-  buildSchedule,
-  buildState,
   getTimestamp,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {
   findNextAvailablePeriod,
   proposeExtendedPeriod,

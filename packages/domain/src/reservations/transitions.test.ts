@@ -1,12 +1,11 @@
 import {describe, expect, it} from 'vitest';
+import {captureError} from '../../../../test/support/outcomes';
+import {buildSchedule, buildState} from '../../../../test/support/schedules';
 import {
   buildDays,
   buildHours,
-  buildSchedule,
-  buildState,
-  captureError,
   getTimestamp,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {RESERVATION_STATUSES} from './constants';
 import {resolvePickupStart} from './periodChanges';
 import {getStatusAfterReturn, shouldApplyTransition} from './transitions';

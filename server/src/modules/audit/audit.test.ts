@@ -1,10 +1,7 @@
 import {expect, it} from 'vitest';
 import {buildFileForm} from '../../../../dev/apiClient';
-import {
-  buildDays,
-  createLendingFixture,
-  getTimestamp,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {buildDays, getTimestamp} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

@@ -1,6 +1,6 @@
 import {parseIsbn} from '@lendcrate/domain';
 import {expect, test} from 'vitest';
-import {formatOutcome} from '../../../../test/support/lending';
+import {formatOutcome} from '../../../../test/support/outcomes';
 import {useTestServer} from '../../../../test/support/useTestServer';
 import {findBooks} from './service';
 import {starterBooks} from './starterBooks';

@@ -1,10 +1,7 @@
 import ICAL from 'ical.js';
 import {expect, it} from 'vitest';
-import {
-  buildDays,
-  buildHours,
-  createLendingFixture,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {buildDays, buildHours} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

@@ -1,9 +1,7 @@
 import {expect, test} from 'vitest';
 import {requireSuccess} from '../../../../dev/apiClient';
-import {
-  createLendingFixture,
-  getTimestamp,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {getTimestamp} from '../../../../test/support/periods';
 import {fetchAllRows} from '../../../../test/support/pages';
 import {useTestServer} from '../../../../test/support/useTestServer';
 

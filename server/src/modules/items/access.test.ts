@@ -1,8 +1,6 @@
 import {expect, test} from 'vitest';
-import {
-  buildDays,
-  createLendingFixture,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {buildDays} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

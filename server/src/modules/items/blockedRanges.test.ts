@@ -1,11 +1,8 @@
 import {ITEM_LIMITS} from '@lendcrate/domain';
 import {expect, test} from 'vitest';
-import {
-  buildDays,
-  createLendingFixture,
-  formatOutcome,
-  getTimestamp,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {formatOutcome} from '../../../../test/support/outcomes';
+import {buildDays, getTimestamp} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

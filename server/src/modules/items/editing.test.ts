@@ -10,12 +10,9 @@ import {
   fetchHashtagCounts,
   listItemNames,
 } from '../../../../test/support/items';
-import {
-  buildDays,
-  createLendingFixture,
-  formatOutcome,
-  recordEvents,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {formatOutcome, recordEvents} from '../../../../test/support/outcomes';
+import {buildDays} from '../../../../test/support/periods';
 import {fetchAllRows} from '../../../../test/support/pages';
 import {raceBehindRowLock} from '../../../../test/support/races';
 import {useTestServer} from '../../../../test/support/useTestServer';

@@ -5,10 +5,8 @@ import {
   fetchHashtagCounts,
   listItemNames,
 } from '../../../../test/support/items';
-import {
-  buildDays,
-  createLendingFixture,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {buildDays} from '../../../../test/support/periods';
 import {fetchAllRows} from '../../../../test/support/pages';
 import {useTestServer} from '../../../../test/support/useTestServer';
 

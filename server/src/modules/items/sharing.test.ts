@@ -4,7 +4,8 @@ import {
   fetchHashtagCounts,
   listItemNames,
 } from '../../../../test/support/items';
-import {buildDays, formatOutcome} from '../../../../test/support/lending';
+import {formatOutcome} from '../../../../test/support/outcomes';
+import {buildDays} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

@@ -1,12 +1,9 @@
 import {expect, test} from 'vitest';
 import {requireSuccess} from '../../../../dev/apiClient';
 import {uploadImage} from '../../../../test/support/images';
-import {
-  buildDays,
-  createLendingFixture,
-  getTimestamp,
-  recordEvents,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {recordEvents} from '../../../../test/support/outcomes';
+import {buildDays, getTimestamp} from '../../../../test/support/periods';
 import {fetchAllRows} from '../../../../test/support/pages';
 import {useTestServer} from '../../../../test/support/useTestServer';
 

@@ -1,10 +1,7 @@
 import {expect, it} from 'vitest';
 import {completeOnboarding} from '../../../../dev/paymentPages';
-import {
-  buildDays,
-  createLendingFixture,
-  getTimestamp,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {buildDays, getTimestamp} from '../../../../test/support/periods';
 import {createPaidFixture} from '../../../../test/support/payments';
 import {useTestServer} from '../../../../test/support/useTestServer';
 

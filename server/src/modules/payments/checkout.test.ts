@@ -1,11 +1,11 @@
 import {expect, it} from 'vitest';
 import {submitCheckout} from '../../../../dev/paymentPages';
+import {formatOutcome} from '../../../../test/support/outcomes';
 import {
   buildDays,
   buildHours,
-  formatOutcome,
   getTimestamp,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {
   createPaidFixture,
   createUnpaidFixture,

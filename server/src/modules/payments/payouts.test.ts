@@ -1,11 +1,8 @@
 import {expect, it} from 'vitest';
 import {completeOnboarding} from '../../../../dev/paymentPages';
-import {
-  buildDays,
-  createLendingFixture,
-  formatOutcome,
-  recordEvents,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {formatOutcome, recordEvents} from '../../../../test/support/outcomes';
+import {buildDays} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

@@ -1,10 +1,7 @@
 import {expect, it} from 'vitest';
 import {submitCheckout} from '../../../../dev/paymentPages';
-import {
-  buildDays,
-  formatOutcome,
-  getTimestamp,
-} from '../../../../test/support/lending';
+import {formatOutcome} from '../../../../test/support/outcomes';
+import {buildDays, getTimestamp} from '../../../../test/support/periods';
 import {
   createPaidFixture,
   getProcessorAmounts,

@@ -1,12 +1,12 @@
 import {afterAll, beforeAll, expect, it} from 'vitest';
 import {completeOnboarding, submitCheckout} from '../../../../dev/paymentPages';
+import {createLendingFixture} from '../../../../test/support/lending';
 import {
   buildDays,
   buildHours,
-  createLendingFixture,
   getDate,
   getTimestamp,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {startServerProcess} from '../../../../test/support/serverProcess';
 import {useTestServer} from '../../../../test/support/useTestServer';
 

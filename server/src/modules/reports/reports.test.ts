@@ -1,9 +1,7 @@
 import Papa from 'papaparse';
 import {expect, it} from 'vitest';
-import {
-  buildDays,
-  createLendingFixture,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {buildDays} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 import {exportLoanHistory} from './historyService';
 

@@ -7,10 +7,8 @@ import {
 import {eq} from 'drizzle-orm';
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
-import {
-  buildSchedule,
-  createLendingFixture,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {buildSchedule} from '../../../../test/support/schedules';
 import {
   createScenarioArbitrary,
   TRANSITION_DATES,

@@ -1,11 +1,11 @@
 import {expect, it} from 'vitest';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {formatOutcome} from '../../../../test/support/outcomes';
 import {
   buildDays,
-  createLendingFixture,
-  formatOutcome,
   getDate,
   getTimestamp,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

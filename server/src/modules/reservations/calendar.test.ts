@@ -1,11 +1,7 @@
 import {dayScheduleSchema, itemLendingSchema} from '@lendcrate/domain';
 import {describe, expect, it} from 'vitest';
-import {
-  buildDays,
-  buildHours,
-  createLendingFixture,
-  getDate,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {buildDays, buildHours, getDate} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

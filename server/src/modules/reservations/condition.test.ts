@@ -1,14 +1,13 @@
 import sharp from 'sharp';
 import {describe, expect, it} from 'vitest';
 import {buildFileForm, requireSuccess} from '../../../../dev/apiClient';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {formatOutcome, recordEvents} from '../../../../test/support/outcomes';
 import {
   buildDays,
-  createLendingFixture,
-  formatOutcome,
   getDate,
   getTimestamp,
-  recordEvents,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

@@ -1,13 +1,8 @@
 import {createdReservationSchema} from '@lendcrate/domain';
 import {describe, expect, it} from 'vitest';
-import {
-  buildDays,
-  buildHours,
-  createLendingFixture,
-  formatOutcome,
-  getDate,
-  recordEvents,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {formatOutcome, recordEvents} from '../../../../test/support/outcomes';
+import {buildDays, buildHours, getDate} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

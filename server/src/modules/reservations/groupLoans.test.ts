@@ -1,10 +1,7 @@
 import {describe, expect, it} from 'vitest';
-import {
-  buildDays,
-  createLendingFixture,
-  formatOutcome,
-  getDate,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {formatOutcome} from '../../../../test/support/outcomes';
+import {buildDays, getDate} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

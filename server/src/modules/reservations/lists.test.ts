@@ -1,10 +1,10 @@
 import {expect, it} from 'vitest';
+import {createLendingFixture} from '../../../../test/support/lending';
 import {
   buildDays,
-  createLendingFixture,
   getDate,
   getTimestamp,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

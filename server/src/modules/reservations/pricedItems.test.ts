@@ -1,9 +1,6 @@
 import {expect, it} from 'vitest';
-import {
-  buildDays,
-  formatOutcome,
-  getDate,
-} from '../../../../test/support/lending';
+import {formatOutcome} from '../../../../test/support/outcomes';
+import {buildDays, getDate} from '../../../../test/support/periods';
 import {
   createPaidFixture,
   createUnpaidFixture,

@@ -1,12 +1,11 @@
 import {describe, expect, it, onTestFinished, vi} from 'vitest';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {formatOutcome, recordEvents} from '../../../../test/support/outcomes';
 import {
   buildDays,
-  createLendingFixture,
-  formatOutcome,
   getDate,
   getTimestamp,
-  recordEvents,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {countStatuses, raceBehindRowLock} from '../../../../test/support/races';
 import {startServerProcess} from '../../../../test/support/serverProcess';
 import {useTestServer} from '../../../../test/support/useTestServer';

@@ -1,13 +1,12 @@
 import {describe, expect, it} from 'vitest';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {formatOutcome, recordEvents} from '../../../../test/support/outcomes';
 import {
   buildDays,
   buildHours,
-  createLendingFixture,
-  formatOutcome,
   getDate,
   getTimestamp,
-  recordEvents,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

@@ -1,10 +1,8 @@
 import {expect, test} from 'vitest';
 import {requireSuccess} from '../../../../dev/apiClient';
-import {
-  buildDays,
-  createLendingFixture,
-  formatOutcome,
-} from '../../../../test/support/lending';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {formatOutcome} from '../../../../test/support/outcomes';
+import {buildDays} from '../../../../test/support/periods';
 import {fetchAllRows} from '../../../../test/support/pages';
 import {useTestServer} from '../../../../test/support/useTestServer';
 

@@ -8,7 +8,7 @@ import {
   requestUpload,
   uploadImage,
 } from '../../../../test/support/images';
-import {formatOutcome} from '../../../../test/support/lending';
+import {formatOutcome} from '../../../../test/support/outcomes';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
 const server = useTestServer();

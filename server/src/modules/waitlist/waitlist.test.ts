@@ -1,14 +1,13 @@
 import {MAX_WAITLIST_ENTRIES} from '@lendcrate/domain';
 import {expect, it} from 'vitest';
 import {waitForIdleQueue} from '../../../../dev/jobControl';
+import {createLendingFixture} from '../../../../test/support/lending';
+import {formatOutcome, recordEvents} from '../../../../test/support/outcomes';
 import {
   buildDays,
   buildHours,
-  createLendingFixture,
-  formatOutcome,
   getTimestamp,
-  recordEvents,
-} from '../../../../test/support/lending';
+} from '../../../../test/support/periods';
 import {raceBehindRowLock} from '../../../../test/support/races';
 import {useTestServer} from '../../../../test/support/useTestServer';
 
