@@ -124,6 +124,8 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}) {
     openExternalUrl: jest.fn(async () => {}),
     openAppSettings: jest.fn(async () => {}),
     subscribeToKeyboardScans: null,
+    hasPhysicalKeyboard: false,
+    confirmUnload: null,
     reloadApp: null,
     ...overrides,
   };

@@ -11,11 +11,19 @@ import {groupsQueryKey} from './useGroups';
 
 export const membersQueryKey = ['members'] as const;
 
-/** Every admin, member and card of the group. Requires the admin role. */
+function sortByName(members: Member[]): Member[] {
+  const collator = new Intl.Collator(undefined, {numeric: true});
+  return [...members].sort((first, second) =>
+    collator.compare(first.displayName, second.displayName),
+  );
+}
+
+/** Every admin, member and card of the group, by name. Requires the admin role. */
 export function useMembers(groupId: string): UseQueryResult<Member[]> {
   return useQuery({
     queryKey: [...membersQueryKey, groupId],
     queryFn: ({signal}) => fetchMembers(groupId, signal),
+    select: sortByName,
     // People join from their own devices, which invalidates nothing here.
     staleTime: 0,
   });

@@ -185,6 +185,10 @@ export interface PlatformAdapters {
   /** Reports to the latest listener each code that a USB scanner types outside a field. null on a phone. */
   subscribeToKeyboardScans:
     ((listener: (text: string) => void) => () => void) | null;
+  /** True where the main pointer is a mouse, so typing needs no on-screen keyboard. */
+  hasPhysicalKeyboard: boolean;
+  /** Makes a browser ask before it unloads the page, until the result is called. null on a phone. */
+  confirmUnload: (() => () => void) | null;
   getDeviceLocale(): DeviceLocale;
   /** Sets the colour scheme of what the system draws, such as the keyboard and scroll bars. */
   applyAppearance(appearance: 'system' | 'light' | 'dark'): void;

@@ -34,6 +34,7 @@ test('an invitation survives a reload, invalid input and sign-up, and stays out 
 
   const codeField = page.getByLabel('6-digit code');
   await expect(codeField).toBeFocused();
+  await page.reload();
   const voidedCode = await server.readSignInCode(email);
   await page.getByRole('button', {name: 'Send a new code'}).click();
   await expect(page.getByText('New code sent')).toBeVisible();

@@ -213,3 +213,18 @@ test("a target group's admin sets the folder of a shared item and unshares it", 
   await expect(getButton(page, 'Add your first item')).toBeVisible();
   expect(await listItemNames(owner)).toEqual(['Tripod']);
 });
+
+test('a browser asks before it unloads an edited form', async ({
+  page,
+  server,
+}) => {
+  const group = await server.createGroup();
+  await openAs(page, group.admin, `groups/${group.id}/item-editor`);
+  await getTextbox(page, 'Name').pressSequentially('Tripod');
+
+  const dialogEvent = page.waitForEvent('dialog');
+  await page.close({runBeforeUnload: true});
+  await (await dialogEvent).dismiss();
+
+  await expect(getTextbox(page, 'Name')).toHaveValue('Tripod');
+});

@@ -25,7 +25,7 @@ test('acceptance check 2: a card for a group of 25 is refused with "Member limit
   server,
 }) => {
   const group = await server.createGroup();
-  for (let index = 1; index <= 24; index++) {
+  for (let index = 24; index >= 1; index--) {
     await (index <= 3
       ? group.addMember(`Member ${index}`)
       : group.addCard(`Pupil ${index}`));
@@ -34,6 +34,11 @@ test('acceptance check 2: a card for a group of 25 is refused with "Member limit
   await expect(
     page.getByRole('heading', {name: '25 of 25 members'}),
   ).toBeVisible();
+  await expect(page.getByRole('group', {name: /^Pupil/})).toContainText([
+    'Pupil 4',
+    'Pupil 9',
+    'Pupil 10',
+  ]);
   await expectNoAxeViolations(page);
 
   await issueCard(page, 'Pupil 25');

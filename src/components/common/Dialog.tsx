@@ -88,6 +88,7 @@ export function Dialog({
         statusBarTranslucent
         supportedOrientations={['portrait', 'landscape']}
         onBackdropPress={handleBackdropPress}
+        onRequestClose={onClose}
         pressableProps={backdropProps}
         backdropStyle={styles.backdrop}
         overlayStyle={styles.dialog}>

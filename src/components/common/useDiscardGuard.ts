@@ -1,6 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {usePlatform} from '../../context/PlatformContext';
 import {useConfirm} from './ConfirmProvider';
 
 /**
@@ -12,6 +13,12 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeavingAllowed = useRef(false);
+  const {confirmUnload} = usePlatform();
+
+  useEffect(
+    () => (hasChanges ? confirmUnload?.() : undefined),
+    [confirmUnload, hasChanges],
+  );
 
   usePreventRemove(hasChanges, async ({data}) => {
     if (

@@ -2,9 +2,10 @@ import {parseScannedCode} from '@lendcrate/domain';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {usePlatform} from '../../context/PlatformContext';
 import {useKeyboardScans} from '../../hooks/useKeyboardScans';
 import type {CodeKind, ScannerStatus} from '../../platform/types';
-import {layoutStyles, useIsWideLayout} from '../../theme';
+import {layoutStyles} from '../../theme';
 import {ScanDeduplicator} from '../../utils/ScanDeduplicator';
 import {CameraFallback} from './CameraFallback';
 import {CameraPreview} from './CameraPreview';
@@ -24,7 +25,7 @@ export function ScannerPanel({
   children,
 }: ScannerPanelProps): ReactElement {
   const isFocused = useIsFocused();
-  const isWideLayout = useIsWideLayout();
+  const {hasPhysicalKeyboard} = usePlatform();
   const [status, setStatus] = useState<ScannerStatus>({state: 'starting'});
   const [attemptCount, setAttemptCount] = useState(0);
   const [deduplicator] = useState(() => new ScanDeduplicator());
@@ -72,7 +73,7 @@ export function ScannerPanel({
       {children}
       <TypedCodeField
         kind={kind}
-        shouldFocus={hasFailed && isFocused && isWideLayout}
+        shouldFocus={hasFailed && isFocused && hasPhysicalKeyboard}
         onSubmit={onCode}
       />
     </View>

@@ -38,7 +38,7 @@ export const imports = {
     graceBefore: 'Grace days before',
     graceAfter: 'Grace days after',
     allowNonMembers: 'Lend to non-members',
-    userReturn: 'User return',
+    userReturn: 'Borrower confirms returns',
     cardLabel: 'Name on card',
     givenName: 'First name',
     familyName: 'Last name',

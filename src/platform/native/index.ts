@@ -31,6 +31,8 @@ export const nativeAdapters: PlatformAdapters = {
   incomingLinks,
   ActivityMonitor,
   subscribeToKeyboardScans: null,
+  hasPhysicalKeyboard: false,
+  confirmUnload: null,
   getDeviceLocale,
   applyAppearance: appearance =>
     Appearance.setColorScheme(

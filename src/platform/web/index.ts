@@ -4,6 +4,7 @@ import type {PlatformAdapters} from '../types';
 import {ActivityMonitor} from './ActivityMonitor';
 import {CheckoutView} from './CheckoutView';
 import {CodeScanner} from './CodeScanner';
+import {confirmUnload} from './confirmUnload';
 import {documentPicker, imagePicker} from './filePickers';
 import {fileSharer} from './fileSharer';
 import {createIncomingLinks} from './incomingLinks';
@@ -27,6 +28,8 @@ export const webAdapters: PlatformAdapters = {
   incomingLinks: createIncomingLinks(),
   ActivityMonitor,
   subscribeToKeyboardScans,
+  hasPhysicalKeyboard: !matchMedia('(pointer: coarse)').matches,
+  confirmUnload,
   getDeviceLocale,
   applyAppearance(appearance) {
     document.documentElement.style.colorScheme =

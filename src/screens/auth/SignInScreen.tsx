@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
@@ -13,7 +13,7 @@ import {PageContainer} from '../../components/common/PageContainer';
 import {Text} from '../../components/common/Text';
 import {usePlatform} from '../../context/PlatformContext';
 import {useSession} from '../../context/SessionContext';
-import type {CodeRecipient} from '../../hooks/useAuth';
+import {useCodeRequest} from '../../hooks/useCodeRequest';
 import {getPendingRoute} from '../../navigation/pendingRoute';
 import type {ScreenProps} from '../../navigation/types';
 import type {SignOutReason} from '../../services/sessionStore';
@@ -37,26 +37,21 @@ export default function SignInScreen({
   const {serverUrl, signOutReason} = useSession();
   const reason = getSignInReason(signOutReason);
   // Most invitees have no account, and signing up also signs in a known address.
-  const [recipient, setRecipient] = useState<CodeRecipient>(
-    reason === 'JoinGroup' && !signOutReason
-      ? {email: '', displayName: ''}
-      : {email: ''},
-  );
-  const [isCodeSent, setIsCodeSent] = useState(false);
-
-  function handleCodeSent(nextRecipient: CodeRecipient): void {
-    setRecipient(nextRecipient);
-    setIsCodeSent(true);
-  }
+  const {recipient, isCodeSent, recordSentCode, discardSentCode} =
+    useCodeRequest(
+      reason === 'JoinGroup' && !signOutReason
+        ? {email: '', displayName: ''}
+        : {email: ''},
+    );
 
   function renderForm(): ReactElement {
     if (!serverUrl) {
       return <ServerAddressForm />;
     }
     return isCodeSent ? (
-      <CodeForm recipient={recipient} onBack={() => setIsCodeSent(false)} />
+      <CodeForm recipient={recipient} onBack={discardSentCode} />
     ) : (
-      <EmailForm initialRecipient={recipient} onCodeSent={handleCodeSent} />
+      <EmailForm initialRecipient={recipient} onCodeSent={recordSentCode} />
     );
   }
 

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import {createTextSchema, idSchema, localeSchema} from '../common/fieldSchemas';
 
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+
 const emailSchema = z
   .string()
   .normalize('NFKC')

@@ -59,13 +59,15 @@ export const ITEM_TABLE_FORMAT: TableFormat<ItemImportField> = {
     stock: `quantity, qty, copies, number of copies, no of copies, count, units,
       stock quantity, total quantity, total qty, quantity on hand, qty on hand,
       数量, 在庫, 在庫数, 保有数, 所蔵数, 個数, 冊数, 台数`,
-    hourly: 'hourly lending, by the hour, 時間貸し, 時間貸出, 時間単位',
+    hourly:
+      'hourly lending, by the hour, 時間貸し, 時間貸出, 時間単位, 時間単位の貸出',
     folder:
       'folder path, primary folder, category, フォルダ, フォルダー, カテゴリ, カテゴリー, 分類',
-    graceBefore: 'grace days before, 前の予備日',
-    graceAfter: 'grace days after, 後の予備日',
+    graceBefore: 'grace days before, 前の予備日, 予約前の予備日数',
+    graceAfter: 'grace days after, 後の予備日, 予約後の予備日数',
     allowNonMembers: 'non-members, lend to non-members, メンバー以外への貸出',
-    userReturn: 'self return, ユーザー返却',
+    userReturn:
+      'self return, borrower confirms returns, ユーザー返却, 借りた人が返却を確認',
   }),
   identifyingFields: ['name', 'isbn', 'id'],
   quantityField: 'stock',

@@ -5,6 +5,7 @@ import {
   DomainError,
   HOUR_MS,
   MINUTE_MS,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
   type CodeRequest,
   type LoginRequest,
   type TokenPair,
@@ -20,7 +21,6 @@ import {signInMailTemplates} from './signInMail';
 import * as queries from './signInQueries';
 import type {SignInCodeRow} from './tables';
 
-const CODE_LIFETIME_MINUTES = 10;
 const MAX_FAILURES_PER_CODE = 5;
 const MAX_CODES_PER_HOUR = 10;
 const MAX_FAILURES_PER_DAY = 20;
@@ -93,7 +93,7 @@ export async function requestSignInCode(
       [
         {
           to: email,
-          ...signInMailTemplates[locale](code, CODE_LIFETIME_MINUTES),
+          ...signInMailTemplates[locale](code, SIGN_IN_CODE_LIFETIME_MINUTES),
         },
       ],
       {isUrgent: true},
@@ -109,7 +109,7 @@ function isMatchingCode(
   return (
     row.codeHash !== null &&
     row.failureCount < MAX_FAILURES_PER_CODE &&
-    getAgeMs(context, row) < CODE_LIFETIME_MINUTES * MINUTE_MS &&
+    getAgeMs(context, row) < SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS &&
     context.secrets.verifySignature(
       SIGNATURE_PURPOSE,
       `${row.email} ${code}`,

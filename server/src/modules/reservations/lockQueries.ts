@@ -35,6 +35,7 @@ const selectBorrowerAndItem = definePreparedQuery(
 /**
  * Locks the item, and holds off member removal, account and group deletion and time
  * zone changes until commit. Returns false when the item or the borrower is gone.
+ * It must stay one statement, queued synchronously: lockSchedule pipelines its read behind it.
  */
 export async function lockBorrowerAndItem(
   db: Database,

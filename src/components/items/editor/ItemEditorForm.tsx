@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useIsWideLayout} from '../../../theme';
+import {usePlatform} from '../../../context/PlatformContext';
 import {Card} from '../../common/Card';
 import {FormTextField} from '../../common/FormTextField';
 import {PageContainer} from '../../common/PageContainer';
@@ -24,9 +24,11 @@ export function ItemEditorForm(options: ItemEditorOptions): ReactElement {
   const {form, control, closeEditor} = editor;
   const photo = useController({control, name: 'photoUrl'});
   const [isUploading, setIsUploading] = useState(false);
-  // On a phone, the return key only closes the on-screen keyboard.
+  // An on-screen keyboard's return key only closes it.
   const onSubmitEditing =
-    useIsWideLayout() && !isUploading ? editor.submit : undefined;
+    usePlatform().hasPhysicalKeyboard && !isUploading
+      ? editor.submit
+      : undefined;
 
   return (
     <PageContainer
