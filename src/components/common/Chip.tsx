@@ -32,7 +32,12 @@ export function Chip({
   const color = selected ? 'primary' : 'text';
   const leadingIcon = selected ? 'check' : icon;
   const content = (
-    <View style={[styles.outline, selected && styles.selected]}>
+    <View
+      style={[
+        styles.outline,
+        trailingIcon && styles.withTrailingIcon,
+        selected && styles.selected,
+      ]}>
       {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
       <Text color={color} numberOfLines={1} style={layoutStyles.shrink}>
         {title}

@@ -89,7 +89,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: 48,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderBottomWidth: 3,
     borderBottomColor: colors.card,
   },

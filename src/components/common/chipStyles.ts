@@ -19,5 +19,6 @@ export const useChipStyles = createThemedStyles(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
+  withTrailingIcon: {paddingRight: spacing.xs},
   selected: {borderColor: colors.primary, backgroundColor: colors.primaryTint},
 }));
