@@ -5,6 +5,26 @@ import {loadEnvironmentFile} from './server/src/core/runProgram';
 
 loadEnvironmentFile();
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each of these loads a hidden page for every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The switch replaces Playwright's own, so these repeat its entries that affect pages or the network.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
@@ -22,6 +42,12 @@ export default defineConfig({
     // Tests of offline start allow it; elsewhere it would only precache.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium(), args: ['--disable-gpu']},
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-gpu',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
+      ],
+    },
   },
 });

@@ -28,7 +28,11 @@ export async function openAs(page, {accessToken, refreshToken}, path = '') {
 }
 
 export async function expectNoAxeViolations(page) {
-  const {violations} = await new AxeBuilder({page}).analyze();
+  // Legacy mode opens no extra page. It skips only cross-origin frames, of which the app has none.
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .options({resultTypes: ['violations']})
+    .analyze();
   expect(
     violations.map(({id, nodes}) => ({
       id,
